@@ -1,0 +1,27 @@
+/** Text lengths count Unicode code points. */
+export const LIMITS = {
+  displayNameLength: 80,
+  age: { min: 18, max: 120 },
+  languageCount: 20,
+  titleLength: { min: 5, max: 120 },
+  descriptionLength: 4000,
+  consentTextLength: 4000,
+  rewardCents: { min: 50, max: 50_000 },
+  slots: { min: 1, max: 1000 },
+  estMinutes: { min: 1, max: 600 },
+  conditionCount: 20,
+  conditionValueCount: 250,
+  taskCount: 100,
+  promptLength: 500,
+  optionCount: { min: 2, max: 50 },
+  optionLength: 200,
+  shortTextLength: 200,
+  longTextLength: 4000,
+  rating: { min: 1, max: 5 },
+  // Spreadsheets keep 15 significant digits.
+  numberMagnitude: 999_999_999_999_999,
+  rejectReasonLength: 1000,
+  reportDetailsLength: 1000,
+  searchTextLength: 200,
+  inProgressApplicationCount: 10,
+} as const;
