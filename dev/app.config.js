@@ -1,0 +1,3 @@
+const { version } = require('../package.json');
+
+module.exports = { name: 'Tuppence', slug: 'tuppence-preview', version, platforms: ['web'] };

@@ -1,0 +1,13 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: 'src/services/api/generated',
+  plugins: [
+    '@hey-api/typescript',
+    '@hey-api/sdk',
+    { name: '@hey-api/client-axios', throwOnError: true },
+    '@tanstack/react-query',
+    'zod',
+  ],
+});

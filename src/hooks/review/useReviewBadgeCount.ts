@@ -1,0 +1,3 @@
+export function useReviewBadgeCount(): number {
+  return 0;
+}

@@ -1,0 +1,20 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { ConnectivityService } from './deviceServices';
+
+const ONLINE_PROBE_INTERVAL_MS = 30_000;
+
+export const netInfoConnectivity: ConnectivityService = {
+  subscribe(healthUrl, listener) {
+    NetInfo.configure({
+      reachabilityUrl: healthUrl,
+      reachabilityTest: (response) => Promise.resolve(response.ok),
+      reachabilityLongTimeout: ONLINE_PROBE_INTERVAL_MS,
+      useNativeReachability: false,
+    });
+    // Both values are null until the first probe ends, which must not show as offline.
+    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      listener(isConnected !== false && isInternetReachable !== false);
+    });
+  },
+};
