@@ -1,0 +1,121 @@
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { sizes, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { SheetModal } from './SheetModal';
+import { useIsFirstInSheetQueue } from './SheetQueue';
+
+interface SheetProps {
+  visible: boolean;
+  onClose: () => void;
+  title: string;
+  /** Leaves the title to screen readers, for content that has its own. */
+  hideTitle?: boolean;
+  subtitle?: string;
+  leading?: ReactNode;
+  headerAction?: ReactNode;
+  /** Stays below the body and above the keyboard. */
+  footer?: ReactNode;
+  /** When false, the sheet takes the full height, for a list that scrolls by itself. */
+  scroll?: boolean;
+  children?: ReactNode;
+}
+
+/** A bottom sheet. Its children are mounted only while it is on screen. */
+export function Sheet(props: SheetProps): ReactElement | null {
+  // The last visible props stay on screen during the exit, when the caller's data may be gone.
+  const [shownProps, setShownProps] = useState<SheetProps | null>(null);
+  if (props.visible && props !== shownProps) setShownProps(props);
+
+  const unmountContent = useCallback(() => {
+    setShownProps(null);
+  }, []);
+
+  if (!shownProps) return null;
+  return <QueuedSheet {...shownProps} visible={props.visible} onExited={unmountContent} />;
+}
+
+function QueuedSheet({
+  visible,
+  onClose,
+  onExited,
+  title,
+  hideTitle = false,
+  subtitle,
+  leading,
+  headerAction,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps & { onExited: () => void }): ReactElement | null {
+  const { t } = useTranslation('ui');
+  const isFirstInQueue = useIsFirstInSheetQueue();
+  if (!isFirstInQueue) return null;
+
+  const header = !hideTitle && (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.titles}>
+        <AppText variant="title" role="heading">
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText tone="muted" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {headerAction}
+      <IconButton variant="plain" icon={X} label={t('actions.close')} onPress={onClose} />
+    </View>
+  );
+
+  return (
+    <SheetModal label={title} fullHeight={!scroll} {...{ visible, onClose, onExited, header }}>
+      {scroll ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.scrollView}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, styles.fixedBody]}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </SheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: sizes.screenPadding,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  titles: { flex: 1 },
+  scrollView: { flexGrow: 0 },
+  body: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  fixedBody: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenPadding,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

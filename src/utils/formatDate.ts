@@ -1,0 +1,71 @@
+import { t } from 'i18next';
+
+import { DISPLAY_LOCALE } from './locale';
+
+/** A Date, epoch milliseconds, an ISO timestamp, or a calendar date such as "2027-01-24". */
+export type DateInput = Date | number | string;
+
+const MILLISECONDS_PER_DAY = 86_400_000;
+const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const relativeDayKeys = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+export function toDate(input: DateInput): Date {
+  // Date reads a bare calendar date as UTC midnight, which is the previous day in the Americas.
+  const isCalendarDate = typeof input === 'string' && CALENDAR_DATE_PATTERN.test(input);
+  return new Date(isCalendarDate ? `${input}T00:00:00` : input);
+}
+
+/** The phone's calendar date of `input`, as "2027-01-24". */
+export function toCalendarDate(input: DateInput): string {
+  const date = toDate(input);
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+}
+
+/** Calendar days from `now` to `input` in the phone's time zone; negative for the past. */
+export function countDaysUntil(input: DateInput, now: DateInput = new Date()): number {
+  const elapsedMs = Date.parse(toCalendarDate(input)) - Date.parse(toCalendarDate(now));
+  return elapsedMs / MILLISECONDS_PER_DAY;
+}
+
+/** "Jan 31, 2027" */
+export function formatFullDate(input: DateInput): string {
+  return toDate(input).toLocaleDateString(DISPLAY_LOCALE, {
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+  });
+}
+
+/** "Jan 9", with the year when that is more than half a year from `now`. */
+export function formatDate(input: DateInput, now: DateInput = new Date()): string {
+  if (Math.abs(countDaysUntil(input, now)) > 182) return formatFullDate(input);
+  return toDate(input).toLocaleDateString(DISPLAY_LOCALE, { month: 'short', day: 'numeric' });
+}
+
+/** "Today", "Yesterday", "Tomorrow" or "Jan 9" */
+export function formatDay(input: DateInput, now: DateInput = new Date()): string {
+  const key = relativeDayKeys.get(countDaysUntil(input, now));
+  return key ? t(`ui:format.${key}`) : formatDate(input, now);
+}
+
+/** As `formatDay`, for use inside a sentence: "Sent today". */
+export function formatDayInline(input: DateInput, now: DateInput = new Date()): string {
+  const key = relativeDayKeys.get(countDaysUntil(input, now));
+  return key ? t(`ui:format.${key}Inline`) : formatDate(input, now);
+}
+
+/** "9:41 AM" */
+export function formatTime(input: DateInput): string {
+  return toDate(input).toLocaleTimeString(DISPLAY_LOCALE, { hour: 'numeric', minute: '2-digit' });
+}
+
+/** "Today, 9:41 AM" */
+export function formatDateTime(input: DateInput, now: DateInput = new Date()): string {
+  return t('ui:format.dateTime', { date: formatDay(input, now), time: formatTime(input) });
+}
