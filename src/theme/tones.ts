@@ -2,15 +2,7 @@ import type { Palette } from './palettes';
 
 /** The meaning of a colour. `onAccent` and `inverse` are for content on a filled control. */
 export type Tone =
-  | 'default'
-  | 'muted'
-  | 'accent'
-  | 'success'
-  | 'warning'
-  | 'danger'
-  | 'info'
-  | 'onAccent'
-  | 'inverse';
+  'default' | 'muted' | 'accent' | 'success' | 'warning' | 'danger' | 'info' | 'onAccent' | 'inverse';
 
 const toneColorKeys: Record<Tone, { foreground: keyof Palette; background: keyof Palette }> = {
   default: { foreground: 'text', background: 'surfaceMuted' },

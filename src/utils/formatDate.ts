@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { i18n } from '@/i18n/i18n';
 
 import { DISPLAY_LOCALE } from './locale';
 
@@ -51,13 +51,13 @@ export function formatDate(input: DateInput, now: DateInput = new Date()): strin
 /** "Today", "Yesterday", "Tomorrow" or "Jan 9" */
 export function formatDay(input: DateInput, now: DateInput = new Date()): string {
   const key = relativeDayKeys.get(countDaysUntil(input, now));
-  return key ? t(`ui:format.${key}`) : formatDate(input, now);
+  return key ? i18n.t(`ui:format.${key}`) : formatDate(input, now);
 }
 
 /** As `formatDay`, for use inside a sentence: "Sent today". */
 export function formatDayInline(input: DateInput, now: DateInput = new Date()): string {
   const key = relativeDayKeys.get(countDaysUntil(input, now));
-  return key ? t(`ui:format.${key}Inline`) : formatDate(input, now);
+  return key ? i18n.t(`ui:format.${key}Inline`) : formatDate(input, now);
 }
 
 /** "9:41 AM" */
@@ -67,5 +67,5 @@ export function formatTime(input: DateInput): string {
 
 /** "Today, 9:41 AM" */
 export function formatDateTime(input: DateInput, now: DateInput = new Date()): string {
-  return t('ui:format.dateTime', { date: formatDay(input, now), time: formatTime(input) });
+  return i18n.t('ui:format.dateTime', { date: formatDay(input, now), time: formatTime(input) });
 }

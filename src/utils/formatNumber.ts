@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { i18n } from '@/i18n/i18n';
 
 import { DISPLAY_LOCALE, getDecimalSeparator } from './locale';
 
@@ -47,7 +47,7 @@ export function getHourlyRateCents(rewardCents: number, minutes: number): number
 /** (200, 8) → "$15.00/hr" */
 export function formatHourlyRate(rewardCents: number, minutes: number): string {
   const amount = formatCents(getHourlyRateCents(rewardCents, minutes));
-  return t('ui:format.hourlyRate', { amount });
+  return i18n.t('ui:format.hourlyRate', { amount });
 }
 
 /** 250 → "2.50", or "2,50" in a German locale: the text that `parseCents` reads back. */

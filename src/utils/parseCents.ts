@@ -1,4 +1,4 @@
-import { t } from 'i18next';
+import { i18n } from '@/i18n/i18n';
 
 import { formatCentsInput } from './formatNumber';
 import { getDecimalSeparator } from './locale';
@@ -26,5 +26,5 @@ export function parseCents(text: string, decimalSeparator = getDecimalSeparator(
 }
 
 export function getAmountErrorMessage(reason: AmountErrorReason): string {
-  return t(`ui:amountErrors.${reason}`, { example: formatCentsInput(250) });
+  return i18n.t(`ui:amountErrors.${reason}`, { example: formatCentsInput(250) });
 }

@@ -2,8 +2,7 @@ import { getDecimalSeparator } from './locale';
 import { splitDecimal } from './splitDecimal';
 
 export type ParsedNumber =
-  | { ok: true; value: number }
-  | { ok: false; reason: 'empty' | 'malformed' | 'tooManyDigits' };
+  { ok: true; value: number } | { ok: false; reason: 'empty' | 'malformed' | 'tooManyDigits' };
 
 // A double holds any 15 decimal digits exactly; more would be stored as a different number.
 const MAX_DIGIT_COUNT = 15;

@@ -36,10 +36,7 @@ function matchDigits(text: string, decimalSeparator: DecimalSeparator): RegExpEx
  * The locale's reading comes first, so "1,000" is a thousand in English and one in German. Text
  * that has no reading in the locale, such as "2.5" in German, is read with the other separator.
  */
-export function splitDecimal(
-  text: string,
-  decimalSeparator: DecimalSeparator,
-): DecimalParts | null {
+export function splitDecimal(text: string, decimalSeparator: DecimalSeparator): DecimalParts | null {
   const normalizedText = normalizeText(text, decimalSeparator);
   const unsignedText = normalizedText.replace(/^[+-]\s*/, '');
   const match =

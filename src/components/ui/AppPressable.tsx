@@ -1,11 +1,5 @@
 import type { ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
 interface AppPressableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;

@@ -13,10 +13,7 @@ interface BubbleIllustrationProps {
   tone?: Tone;
 }
 
-export function BubbleIllustration({
-  icon,
-  tone = 'accent',
-}: BubbleIllustrationProps): ReactElement {
+export function BubbleIllustration({ icon, tone = 'accent' }: BubbleIllustrationProps): ReactElement {
   const backgroundColor = getToneBackground(usePalette(), tone);
   return (
     <View aria-hidden style={[styles.bubble, { backgroundColor }]}>

@@ -76,11 +76,7 @@ export function Button({
         {trailingIcon && <Icon icon={trailingIcon} size={18} tone={tone} />}
       </View>
       {busy && (
-        <ActivityIndicator
-          aria-hidden
-          color={getToneColor(palette, tone)}
-          style={StyleSheet.absoluteFill}
-        />
+        <ActivityIndicator aria-hidden color={getToneColor(palette, tone)} style={StyleSheet.absoluteFill} />
       )}
     </AppPressable>
   );

@@ -4,13 +4,13 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRequestFailure } from '@/utils/getRequestFailure';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { getErrorKind, getErrorMessage } from '@/services/api/apiErrors';
 
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
   error: unknown;
-  isOffline?: boolean;
   onRetry: () => void;
 }
 
@@ -22,19 +22,18 @@ const failureIcons = {
   unexpected: CircleAlert,
 };
 
-export function ErrorState({ error, isOffline = false, onRetry }: ErrorStateProps): ReactElement {
+export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation('ui');
-  const { kind, message } = isOffline
-    ? { kind: 'offline' as const, message: t('failures.offline.message') }
-    : getRequestFailure(error);
+  const isOnline = useIsOnline();
+  const kind = isOnline ? getErrorKind(error) : 'offline';
 
   return (
     <EmptyState
       icon={failureIcons[kind]}
       tone="warning"
-      title={t(`failures.${kind}.title`)}
-      message={message}
-      action={isOffline ? undefined : { label: t('actions.retry'), onPress: onRetry }}
+      title={t(`errorTitles.${kind}`)}
+      message={isOnline ? getErrorMessage(error) : t('offline.notLoaded')}
+      action={{ label: t('actions.retry'), onPress: onRetry }}
     />
   );
 }

@@ -15,12 +15,7 @@ interface IconProps {
 }
 
 /** A decorative icon: the text or control beside it carries the meaning. */
-export function Icon({
-  icon: Glyph,
-  size = 20,
-  tone = 'default',
-  filled = false,
-}: IconProps): ReactElement {
+export function Icon({ icon: Glyph, size = 20, tone = 'default', filled = false }: IconProps): ReactElement {
   const color = getToneColor(usePalette(), tone);
   return (
     <View aria-hidden>

@@ -49,11 +49,7 @@ export function ListItem({
       {icon && <Icon icon={icon} size={22} tone={iconTone} />}
       {leading}
       <View style={styles.titles}>
-        <AppText
-          variant="bodyStrong"
-          tone={disabled ? 'muted' : titleTone}
-          numberOfLines={titleLines}
-        >
+        <AppText variant="bodyStrong" tone={disabled ? 'muted' : titleTone} numberOfLines={titleLines}>
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -38,12 +38,7 @@ export function Notice({
       <Icon icon={icon} tone={tone} />
       <View style={styles.content}>
         {title !== undefined && <AppText {...boldProps}>{title}</AppText>}
-        <AppText
-          variant="note"
-          tone={tone}
-          role={tone === 'danger' ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <AppText variant="note" tone={tone} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
           {prefix !== undefined && <AppText {...boldProps}>{`${prefix} `}</AppText>}
           {message}
         </AppText>

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { Notice } from './Notice';
@@ -17,7 +18,7 @@ type ForwardedProps<Item> = Pick<
 
 interface PagedListProps<Item> extends ForwardedProps<Item> {
   query: QueryState<unknown> & PagingState & { isFetching: boolean; isRefetchError: boolean };
-  items: readonly Item[];
+  items: readonly Item[] | undefined;
   skeleton: ReactNode;
   empty: ReactNode;
   /** Scrolls with the list, and shows in every state. */
@@ -34,7 +35,7 @@ interface PagedListProps<Item> extends ForwardedProps<Item> {
 /** An infinite query as a list, with its loading, empty, error and next-page states. */
 export function PagedList<Item>({
   query,
-  items,
+  items = [],
   skeleton,
   empty,
   header,
@@ -45,6 +46,7 @@ export function PagedList<Item>({
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation('ui');
+  const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(onRefresh);
   const requestNextPage = useNextPageRequest(query, items.length);
   const scrollProps = {
@@ -53,7 +55,7 @@ export function PagedList<Item>({
     keyboardShouldPersistTaps: 'handled',
   } as const;
 
-  const hasRefreshError = showRefreshError && query.isRefetchError && !query.isPaused;
+  const hasRefreshError = showRefreshError && query.isRefetchError && isOnline;
   const listHeader = (Boolean(header) || hasRefreshError) && (
     <View style={styles.header}>
       {hasRefreshError && (
@@ -98,13 +100,11 @@ export function PagedList<Item>({
 }
 
 /** Defers the next page until a running refetch ends, because `fetchNextPage` would cancel it. */
-function useNextPageRequest(
-  query: PagingState & { isFetching: boolean },
-  itemCount: number,
-): () => void {
+function useNextPageRequest(query: PagingState & { isFetching: boolean }, itemCount: number): () => void {
+  const isOnline = useIsOnline();
   const [requestedAtItemCount, setRequestedAtItemCount] = useState<number>();
-  const { hasNextPage, isFetching, isPaused, isFetchNextPageError, fetchNextPage } = query;
-  const canFetch = hasNextPage && !isFetching && !isPaused && !isFetchNextPageError;
+  const { hasNextPage, isFetching, isFetchNextPageError, fetchNextPage } = query;
+  const canFetch = hasNextPage && !isFetching && isOnline && !isFetchNextPageError;
   const shouldFetch = canFetch && requestedAtItemCount === itemCount;
 
   useEffect(() => {

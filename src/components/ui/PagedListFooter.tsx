@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
@@ -11,7 +12,6 @@ import { Button } from './Button';
 /** The paging part of a React Query infinite result. */
 export interface PagingState {
   hasNextPage: boolean;
-  isPaused: boolean;
   isFetchNextPageError: boolean;
   isFetchingNextPage: boolean;
   fetchNextPage: () => Promise<unknown>;
@@ -24,6 +24,7 @@ interface PagedListFooterProps {
 export function PagedListFooter({ query }: PagedListFooterProps): ReactElement | null {
   const { t } = useTranslation('ui');
   const palette = usePalette();
+  const isOnline = useIsOnline();
   if (!query.hasNextPage) return null;
 
   const hasFailed = query.isFetchNextPageError && !query.isFetchingNextPage;
@@ -32,17 +33,13 @@ export function PagedListFooter({ query }: PagedListFooterProps): ReactElement |
       {query.isFetchingNextPage && (
         <ActivityIndicator aria-label={t('loadingMore')} color={palette.textMuted} />
       )}
-      {(query.isPaused || hasFailed) && (
+      {(!isOnline || hasFailed) && (
         <AppText variant="secondary" tone="muted" align="center">
-          {t(query.isPaused ? 'nextPageOffline' : 'nextPageFailed')}
+          {t(isOnline ? 'nextPageFailed' : 'nextPageOffline')}
         </AppText>
       )}
-      {hasFailed && !query.isPaused && (
-        <Button
-          variant="text"
-          label={t('actions.retry')}
-          onPress={() => void query.fetchNextPage()}
-        />
+      {hasFailed && isOnline && (
+        <Button variant="text" label={t('actions.retry')} onPress={() => void query.fetchNextPage()} />
       )}
     </View>
   );

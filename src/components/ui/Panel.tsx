@@ -18,10 +18,7 @@ export function Panel({ variant = 'default', style, ...props }: PanelProps): Rea
   const palette = usePalette();
   const variantStyle =
     variant === 'highlight'
-      ? [
-          styles.highlight,
-          { backgroundColor: palette.accentTint, borderColor: palette.accentBorder },
-        ]
+      ? [styles.highlight, { backgroundColor: palette.accentTint, borderColor: palette.accentBorder }]
       : { backgroundColor: palette.surface, borderColor: palette.border };
   const Container = props.onPress ? AppPressable : View;
   return <Container {...props} style={[styles.panel, variantStyle, style]} />;

@@ -17,6 +17,8 @@ interface PickerFieldProps extends FieldProps {
   icon?: IconComponent;
   onPress: () => void;
   disabled?: boolean;
+  /** Colours the border when the message is shown elsewhere. */
+  invalid?: boolean;
 }
 
 /** A field whose value is chosen elsewhere, such as in a sheet or the system's date picker. */
@@ -26,12 +28,13 @@ export function PickerField({
   icon = ChevronDown,
   onPress,
   disabled = false,
+  invalid = false,
   ...fieldProps
 }: PickerFieldProps): ReactElement {
   const { t } = useTranslation('ui');
   const palette = usePalette();
   const text = value ?? placeholder ?? t('selectPlaceholder');
-  const hasError = fieldProps.error !== undefined;
+  const hasError = invalid || fieldProps.error !== undefined;
 
   return (
     <FieldLayout {...fieldProps}>

@@ -7,7 +7,6 @@ export interface QueryState<Data> {
   data: Data | undefined;
   error: unknown;
   isError: boolean;
-  isPaused: boolean;
   refetch: () => Promise<unknown>;
 }
 
@@ -18,18 +17,8 @@ interface QueryContentProps<Data> {
 }
 
 /** Renders the data if there is any, even stale; otherwise the error state or the skeleton. */
-export function QueryContent<Data>({
-  query,
-  skeleton,
-  children,
-}: QueryContentProps<Data>): ReactNode {
+export function QueryContent<Data>({ query, skeleton, children }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (!query.isError && !query.isPaused) return skeleton;
-  return (
-    <ErrorState
-      error={query.error}
-      isOffline={query.isPaused}
-      onRetry={() => void query.refetch()}
-    />
-  );
+  if (!query.isError) return skeleton;
+  return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
 }

@@ -81,14 +81,8 @@ export function SheetModal({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Animated.View
-          style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }, fadeStyle]}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={styles.fill}
-        >
+        <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: palette.backdrop }, fadeStyle]} />
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
           <Pressable
             aria-hidden
             tabIndex={-1}

@@ -9,11 +9,7 @@ interface SkeletonBlockProps {
   radius?: number;
 }
 
-export function SkeletonBlock({
-  width = '100%',
-  height = 14,
-  radius = 7,
-}: SkeletonBlockProps): ReactElement {
+export function SkeletonBlock({ width = '100%', height = 14, radius = 7 }: SkeletonBlockProps): ReactElement {
   const { surfaceMuted } = usePalette();
   return <View style={{ width, height, borderRadius: radius, backgroundColor: surfaceMuted }} />;
 }

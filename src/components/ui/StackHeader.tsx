@@ -16,12 +16,7 @@ interface StackHeaderProps {
   actions?: ReactNode;
 }
 
-export function StackHeader({
-  onBack,
-  backIcon = 'back',
-  title,
-  actions,
-}: StackHeaderProps): ReactElement {
+export function StackHeader({ onBack, backIcon = 'back', title, actions }: StackHeaderProps): ReactElement {
   const { t } = useTranslation('ui');
   return (
     <View style={styles.header}>

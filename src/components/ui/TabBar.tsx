@@ -12,12 +12,7 @@ import { AppText } from './AppText';
 const MAX_BADGE_COUNT = 99;
 
 /** Draws each route's `title`, `tabBarIcon` and `tabBarBadge` options. */
-export function TabBar({
-  state,
-  descriptors,
-  navigation,
-  insets,
-}: BottomTabBarProps): ReactElement {
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
   const palette = usePalette();
   const colors = { backgroundColor: palette.background, borderTopColor: palette.border };
 

@@ -47,10 +47,7 @@ export function Toast({ message, tone = 'success', onUndo, onDismiss }: ToastPro
       <Animated.View
         role="status"
         entering={FadeInDown.duration(motionMs.transition)}
-        style={[
-          styles.toast,
-          { backgroundColor: palette.text, pointerEvents: onUndo ? 'auto' : 'none' },
-        ]}
+        style={[styles.toast, { backgroundColor: palette.text, pointerEvents: onUndo ? 'auto' : 'none' }]}
       >
         <Icon icon={tone === 'danger' ? CircleAlert : Check} size={18} tone="inverse" />
         <AppText variant="label" tone="inverse" style={styles.message}>

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { onlineManager } from '@tanstack/react-query';
 
 import { usePalette } from '@/theme/usePalette';
 
@@ -13,8 +12,6 @@ export function usePullToRefresh(
   if (!onRefresh) return undefined;
 
   const startRefresh = (): void => {
-    // Offline, a refetch is paused until the connection returns, and the spinner would stay.
-    if (!onlineManager.isOnline()) return;
     setIsRefreshing(true);
     void onRefresh().finally(() => {
       setIsRefreshing(false);
