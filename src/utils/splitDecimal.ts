@@ -9,6 +9,8 @@ export interface DecimalParts {
 // Arabic-Indic, Persian, Devanagari and Bengali digits. Each range holds 0 to 9 in order.
 const NON_LATIN_DIGIT_PATTERN = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\u09E6-\u09EF]/g;
 const ZERO_CODE_POINTS = [0x09e6, 0x0966, 0x06f0, 0x0660];
+// Normalizing the whole text would read "2²" as 22.
+const FULL_WIDTH_PATTERN = /[\uFF0B-\uFF19]/g;
 
 function toLatinDigit(digit: string): string {
   const codePoint = digit.charCodeAt(0);
@@ -17,8 +19,9 @@ function toLatinDigit(digit: string): string {
 
 function normalizeText(text: string, decimalSeparator: DecimalSeparator): string {
   return text
-    .normalize('NFKC')
     .trim()
+    .replace(/\s/g, ' ')
+    .replace(FULL_WIDTH_PATTERN, (character) => character.normalize('NFKC'))
     .replace(NON_LATIN_DIGIT_PATTERN, toLatinDigit)
     .replace(/\u066B/g, decimalSeparator)
     .replace(/^[\u2212\u2013]/, '-');
