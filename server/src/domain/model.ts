@@ -9,7 +9,14 @@ export const PROJECT_SORTS = ['newest', 'highestReward', 'bestPerHour', 'endingS
 export const CONDITION_FIELDS = ['age', 'country', 'gender', 'language'] as const;
 export const CONDITION_OPERATORS = ['gte', 'lte', 'in', 'notIn'] as const;
 export const CONDITION_STATUSES = ['met', 'unmet', 'missing'] as const;
-export const TASK_TYPES = ['singleChoice', 'multiChoice', 'shortText', 'longText', 'rating', 'number'] as const;
+export const TASK_TYPES = [
+  'singleChoice',
+  'multiChoice',
+  'shortText',
+  'longText',
+  'rating',
+  'number',
+] as const;
 export const APPLICATION_STATES = [
   'inProgress',
   'submitted',
