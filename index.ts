@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { Appearance } from 'react-native';
 
 import { App } from '@/App';
 import type { DeviceServices } from '@/services/device/deviceServices';
@@ -19,6 +20,7 @@ const deviceServices: DeviceServices = {
   connectivity: netInfoConnectivity,
   push: expoPushService,
   DatePicker: SystemDatePicker,
+  setColorScheme: Appearance.setColorScheme,
   shareFile,
   shareLink,
 };

@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@gorhom',
   '@shopify/flash-list',
   'lucide-react-native',
 ];

@@ -42,6 +42,7 @@ export function createTestDevice() {
       openSystemSettings: jest.fn(async () => undefined),
     },
     DatePicker: TestDatePicker,
+    setColorScheme: jest.fn(),
     shareFile: jest.fn(async () => undefined),
     shareLink: jest.fn(async () => 'shared'),
   };

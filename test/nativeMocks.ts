@@ -10,7 +10,6 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expoVideo'));
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
 jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 

@@ -46,6 +46,7 @@ export const browserDeviceServices: DeviceServices = {
   connectivity: netInfoConnectivity,
   push,
   DatePicker: BrowserDatePicker,
+  setColorScheme: () => undefined,
   shareFile: downloadFile,
   shareLink: copyLink,
 };

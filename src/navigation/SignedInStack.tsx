@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useAnswerSync } from '@/hooks/answers/useAnswerSync';
 import { useActiveRole } from '@/hooks/navigation/useActiveRole';
 import { TABS_ROUTE_BY_ROLE } from '@/hooks/navigation/useOpenDestination';
+import { usePushNotifications } from '@/hooks/notifications/usePushNotifications';
 import { ApplicationDetailScreen } from '@/screens/participant/ApplicationDetailScreen';
 import { ProjectDetailScreen } from '@/screens/participant/ProjectDetailScreen';
 import { TaskRunnerScreen } from '@/screens/participant/TaskRunnerScreen';
@@ -16,6 +18,7 @@ import { TextAnswersScreen } from '@/screens/provider/TextAnswersScreen';
 import { HelpScreen } from '@/screens/shared/HelpScreen';
 import { NotificationsScreen } from '@/screens/shared/NotificationsScreen';
 
+import { useOpenPendingDeepLink } from './deepLinks';
 import { ParticipantTabs } from './ParticipantTabs';
 import { ProviderTabs } from './ProviderTabs';
 import type { RootStackParamList } from './routes';
@@ -24,6 +27,9 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function SignedInStack(): ReactElement {
   const activeRole = useActiveRole();
+  useAnswerSync();
+  usePushNotifications();
+  useOpenPendingDeepLink();
 
   return (
     <Stack.Navigator initialRouteName={TABS_ROUTE_BY_ROLE[activeRole]} screenOptions={{ headerShown: false }}>

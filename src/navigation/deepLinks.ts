@@ -7,16 +7,17 @@ import { useSignInStore } from '@/stores/useSignInStore';
 import { parseDeepLink } from './parseDeepLink';
 
 function storePendingUrl(url: string | null): void {
-  if (url !== null && parseDeepLink(url)) useSignInStore.setState({ pendingUrl: url });
+  if (url && parseDeepLink(url)) useSignInStore.setState({ pendingUrl: url });
 }
 
 /** Stores each incoming link. React Navigation's `linking` option would drop it while signed out. */
-export function useCaptureDeepLinks(): void {
+export function useCaptureDeepLinks(isStoreRestored: boolean): void {
   useEffect(() => {
+    if (!isStoreRestored) return undefined;
     void Linking.getInitialURL().then(storePendingUrl);
     const subscription = Linking.addEventListener('url', ({ url }) => storePendingUrl(url));
     return () => subscription.remove();
-  }, []);
+  }, [isStoreRestored]);
 }
 
 export function useOpenPendingDeepLink(): void {

@@ -28,3 +28,8 @@ export const useSessionStore = create<SessionState>()(
 export function selectUserId({ token, user }: SessionState): string | null {
   return token !== null && user !== null ? user.id : null;
 }
+
+/** Ignores `user` when its response arrives after that account's session has ended. */
+export function storeUser(user: User): void {
+  if (selectUserId(useSessionStore.getState()) === user.id) useSessionStore.setState({ user });
+}

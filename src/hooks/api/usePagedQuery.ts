@@ -13,21 +13,29 @@ interface Page {
 }
 
 type PagedQueryOptions<PageData, Failure, Key extends QueryKey, PageParam> = Omit<
-  UseInfiniteQueryOptions<
-    PageData,
-    Failure,
-    InfiniteData<PageData>,
-    Key,
-    PageParam | string | { query: object }
-  >,
+  UseInfiniteQueryOptions<PageData, Failure, InfiniteData<PageData>, Key, PageParam>,
   'initialPageParam' | 'getNextPageParam'
 >;
 
-export interface PagedQuery<PageData extends Page, Failure = unknown> {
+export interface PagedQuery<PageData extends Page> {
+  query: UseInfiniteQueryResult<InfiniteData<PageData>, unknown>;
   /** The items of every loaded page, or undefined until the first page arrives. */
-  items: PageData['items'] | undefined;
+  items: PageData['items'][number][] | undefined;
   firstPage: PageData | undefined;
-  /** For a list's `onEndReached`. Does nothing on the last page or during a fetch. */
-  loadNextPage: () => void;
-  query: UseInfiniteQueryResult<InfiniteData<PageData>, Failure>;
+}
+
+/** Runs the generated `...InfiniteOptions` of an operation that returns `{items, nextCursor}`. */
+export function usePagedQuery<PageData extends Page, Failure, Key extends QueryKey, PageParam>(
+  options: PagedQueryOptions<PageData, Failure, Key, PageParam>,
+): PagedQuery<PageData> {
+  const query = useInfiniteQuery({
+    ...options,
+    // The generated query function takes a cursor string, or an object of extra request parameters.
+    initialPageParam: {} as PageParam,
+    getNextPageParam: (lastPage) => lastPage.nextCursor as PageParam | null,
+  });
+  const pages = query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
+
+  return { query, items, firstPage: pages?.[0] };
 }

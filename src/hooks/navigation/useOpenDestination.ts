@@ -48,7 +48,7 @@ export function useOpenDestination(): (destination: Destination, requestedRole?:
   return useCallback(
     ({ screen, params }, requestedRole) => {
       const role = requestedRole ?? ROLE_BY_SCREEN[screen] ?? activeRole;
-      if (!roles.includes(role)) updateProfile({ body: { roles: [...roles, role] } });
+      if (!roles.includes(role)) updateProfile({ roles: [...roles, role] });
 
       const tabsRoute = TABS_ROUTE_BY_ROLE[role];
       const isTab = TAB_SCREENS.includes(screen);

@@ -58,6 +58,8 @@ export interface DeviceServices {
   push: PushService;
   /** Mount it to pick a date, and unmount it in `onSelect` and `onDismiss`. Android shows a dialog. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Makes the keyboard and system dialogs follow the app's theme. `unspecified` follows the phone. */
+  setColorScheme: (colorScheme: 'light' | 'dark' | 'unspecified') => void;
   shareFile: (file: SharedFile) => Promise<void>;
   shareLink: (link: SharedLink) => Promise<LinkShareResult>;
 }
