@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -56,4 +57,8 @@ const config: ExpoConfig = {
   extra: easProjectId ? { eas: { projectId: easProjectId } } : {},
 };
 
-export default config;
+// The default of 6 MB is less than ten answer drafts of the largest project.
+export default withGradleProperties(config, (gradleConfig) => {
+  gradleConfig.modResults.push({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' });
+  return gradleConfig;
+});

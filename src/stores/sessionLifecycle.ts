@@ -2,6 +2,7 @@ import type { User } from '@/services/api/generated/types.gen';
 import { deleteStoredCache } from '@/services/api/queryPersistence';
 import type { TokenStorage } from '@/services/device/deviceServices';
 
+import { resetExploreStore } from './useExploreStore';
 import { usePreferencesStore } from './usePreferencesStore';
 import { type SessionEndReason, useSessionStore } from './useSessionStore';
 import { useSignInStore } from './useSignInStore';
@@ -25,5 +26,6 @@ export async function startSession(tokenStorage: TokenStorage, token: string, us
 export async function endSession(tokenStorage: TokenStorage, endReason: SessionEndReason): Promise<void> {
   useSessionStore.setState({ token: null, user: null, endReason });
   usePreferencesStore.setState({ activeRole: null });
+  resetExploreStore();
   await Promise.all([tokenStorage.deleteToken(), deleteStoredCache()]);
 }

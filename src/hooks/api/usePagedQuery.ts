@@ -14,7 +14,7 @@ interface Page {
 
 type PagedQueryOptions<PageData, Failure, Key extends QueryKey, PageParam> = Omit<
   UseInfiniteQueryOptions<PageData, Failure, InfiniteData<PageData>, Key, PageParam>,
-  'initialPageParam' | 'getNextPageParam'
+  'initialPageParam' | 'getNextPageParam' | 'select'
 >;
 
 export interface PagedQuery<PageData extends Page> {

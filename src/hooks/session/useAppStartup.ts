@@ -6,6 +6,7 @@ import { AppState } from 'react-native';
 import { configureHttpClient, getApiUrl } from '@/services/api/httpClient';
 import type { DeviceServices } from '@/services/device/deviceServices';
 import { endSession, restoreSession } from '@/stores/sessionLifecycle';
+import { useExploreStore } from '@/stores/useExploreStore';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 import { useSessionStore } from '@/stores/useSessionStore';
 import { useSignInStore } from '@/stores/useSignInStore';
@@ -40,6 +41,7 @@ export function useAppStartup({ apiUrl, deviceServices, httpAdapter }: AppEnviro
     void Promise.all([
       restoreSession(tokenStorage),
       usePreferencesStore.persist.rehydrate(),
+      useExploreStore.persist.rehydrate(),
       useSignInStore.persist.rehydrate(),
     ]).then(() => setIsRestored(true));
   }, [tokenStorage]);
