@@ -5,7 +5,7 @@ const URL_PREFIX = /^(tuppence:\/\/|https?:\/\/[^/]+)\/*/i;
 /** Returns the screen that `url` names, or null for any other URL. */
 export function parseDeepLink(url: string): Destination | null {
   const path = url.replace(URL_PREFIX, '').replace(/[?#].*$/, '');
-  const [section, id] = path.toLowerCase().split('/');
+  const [section, id, step] = path.toLowerCase().split('/');
 
   switch (section) {
     case 'projects':
@@ -13,6 +13,7 @@ export function parseDeepLink(url: string): Destination | null {
     case 'applications':
       return id ? { screen: 'ApplicationDetail', params: { applicationId: id } } : { screen: 'MyWork' };
     case 'my-projects':
+      if (id && step === 'payment') return { screen: 'ProjectEditor', params: { projectId: id, step } };
       return id ? { screen: 'OwnedProject', params: { projectId: id } } : { screen: 'Projects' };
     case 'review':
       return { screen: 'Review' };

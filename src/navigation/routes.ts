@@ -24,7 +24,7 @@ export type DetailParamList = {
   ProjectDetail: { projectId: string };
   TaskRunner: { applicationId: string };
   ApplicationDetail: { applicationId: string };
-  ProjectEditor: { projectId?: string } | undefined;
+  ProjectEditor: { projectId?: string; step?: 'payment' } | undefined;
   TaskPreview: { tasks: Task[] };
   OwnedProject: { projectId: string };
   TextAnswers: { projectId: string; taskId: string };
