@@ -6,8 +6,16 @@ import { getTimestamp } from './database';
 import type { FakeApi } from './FakeApi';
 
 const TASKS: Partial<TaskDraftInput>[] = [
-  { type: 'singleChoice', prompt: 'How often does this come up for you?', options: ['Daily', 'Weekly', 'Less often'] },
-  { type: 'multiChoice', prompt: 'What matters most when you choose?', options: ['Price', 'Time', 'Habit', 'Comfort'] },
+  {
+    type: 'singleChoice',
+    prompt: 'How often does this come up for you?',
+    options: ['Daily', 'Weekly', 'Less often'],
+  },
+  {
+    type: 'multiChoice',
+    prompt: 'What matters most when you choose?',
+    options: ['Price', 'Time', 'Habit', 'Comfort'],
+  },
   { type: 'rating', prompt: 'How happy are you with your options today?' },
   { type: 'number', prompt: 'About how many dollars a week do you spend on it?', min: 0, max: 1000 },
   { type: 'shortText', prompt: 'Describe last week’s experience in a few words.' },
@@ -54,7 +62,11 @@ export function addSampleData(api: FakeApi): void {
 
   const participant = api.addUser({ email: 'participant@example.com' });
   const provider = api.addProvider({ email: 'provider@example.com' });
-  const dualRoleUser = api.addUser({ email: 'both@example.com', displayName: 'Sam Rivera', roles: ['participant', 'provider'] });
+  const dualRoleUser = api.addUser({
+    email: 'both@example.com',
+    displayName: 'Sam Rivera',
+    roles: ['participant', 'provider'],
+  });
   // A reload empties the fake, and these sessions keep the browser's stored token valid.
   for (const user of [participant, provider, dualRoleUser]) api.createSession(user);
 

@@ -1,7 +1,20 @@
-import type { AnswerValue, NotificationType, Payout, Task, TaskDraftInput, User } from '@/services/api/generated/types.gen';
+import type {
+  AnswerValue,
+  NotificationType,
+  Payout,
+  Task,
+  TaskDraftInput,
+  User,
+} from '@/services/api/generated/types.gen';
 
 import { DAY_MS, MINUTE_MS } from '../../server/src/domain/duration';
-import { type ApplicationRecord, type FakeDatabase, getTimestamp, type NotificationRecord, type ProjectRecord } from './database';
+import {
+  type ApplicationRecord,
+  type FakeDatabase,
+  getTimestamp,
+  type NotificationRecord,
+  type ProjectRecord,
+} from './database';
 import { getById } from './queries';
 import { createUser } from './rules/accounts';
 import { createApplication } from './rules/applications';
@@ -43,15 +56,28 @@ export function addUser(database: FakeDatabase, overrides: Partial<User> = {}): 
     gender: 'female',
     languages: ['en'],
   };
-  return Object.assign(createUser(database, `user${database.users.length + 1}@example.com`), profile, overrides);
+  return Object.assign(
+    createUser(database, `user${database.users.length + 1}@example.com`),
+    profile,
+    overrides,
+  );
 }
 
 export function addProvider(database: FakeDatabase, overrides: Partial<User> = {}): User {
   return addUser(database, { displayName: 'Northfield Research', roles: ['provider'], ...overrides });
 }
 
-function completeTaskDraft({ type = 'shortText', ...task }: Partial<TaskDraftInput>, index: number): TaskDraftInput {
-  return { type, prompt: `Question ${index + 1}`, options: ['Bus', 'Train', 'Bike'], required: true, ...task };
+function completeTaskDraft(
+  { type = 'shortText', ...task }: Partial<TaskDraftInput>,
+  index: number,
+): TaskDraftInput {
+  return {
+    type,
+    prompt: `Question ${index + 1}`,
+    options: ['Bus', 'Train', 'Bike'],
+    required: true,
+    ...task,
+  };
 }
 
 /** Adds a published project with a $2.00 reward, 10 slots, no conditions and one shortText task. */
@@ -86,13 +112,18 @@ function getSampleAnswer({ type, options, min }: Task): AnswerValue {
 /** Adds an application in any state. A submitted one has every task answered, and an approved one has a payout. */
 export function addApplication(database: FakeDatabase, options: ApplicationOptions = {}): ApplicationRecord {
   const { project = addProject(database), participant = addUser(database), answers, ...overrides } = options;
-  const { state = 'inProgress', stateChangedAt = overrides.reviewedAt ?? overrides.submittedAt ?? getTimestamp() } = overrides;
+  const {
+    state = 'inProgress',
+    stateChangedAt = overrides.reviewedAt ?? overrides.submittedAt ?? getTimestamp(),
+  } = overrides;
   const isReviewed = state === 'approved' || state === 'rejected';
   const application = createApplication(database, project, participant);
 
   if (isReviewed || state === 'submitted') {
     application.submittedAt = overrides.submittedAt ?? stateChangedAt;
-    application.startedAt = new Date(Date.parse(application.submittedAt) - project.estMinutes * MINUTE_MS).toISOString();
+    application.startedAt = new Date(
+      Date.parse(application.submittedAt) - project.estMinutes * MINUTE_MS,
+    ).toISOString();
   }
   if (isReviewed) application.reviewedAt = stateChangedAt;
   if (state === 'rejected') application.rejectReason = 'The answers were off topic.';
@@ -105,7 +136,8 @@ export function addApplication(database: FakeDatabase, options: ApplicationOptio
 
   if (state === 'approved') {
     const payout = createPayout(database, application);
-    if (participant.payoutStatus === 'active') Object.assign(payout, { status: 'paid', paidAt: stateChangedAt });
+    if (participant.payoutStatus === 'active')
+      Object.assign(payout, { status: 'paid', paidAt: stateChangedAt });
   }
   return application;
 }
@@ -113,16 +145,33 @@ export function addApplication(database: FakeDatabase, options: ApplicationOptio
 /** Adds a payout, paid unless `status` says otherwise, with its approved application and project. */
 export function addPayout(database: FakeDatabase, options: PayoutOptions): Payout {
   const { participant, project, ...overrides } = options;
-  const { status = 'paid', amountCents = 200, projectTitle = 'How you get to work', createdAt = getTimestamp() } = overrides;
-  const paidProject = project ?? addProject(database, { title: projectTitle, rewardCents: amountCents, state: 'closed' });
-  const application = addApplication(database, { project: paidProject, participant, state: 'submitted', submittedAt: createdAt });
+  const {
+    status = 'paid',
+    amountCents = 200,
+    projectTitle = 'How you get to work',
+    createdAt = getTimestamp(),
+  } = overrides;
+  const paidProject =
+    project ?? addProject(database, { title: projectTitle, rewardCents: amountCents, state: 'closed' });
+  const application = addApplication(database, {
+    project: paidProject,
+    participant,
+    state: 'submitted',
+    submittedAt: createdAt,
+  });
   Object.assign(application, { state: 'approved', reviewedAt: createdAt });
-  return Object.assign(createPayout(database, application), { status, paidAt: status === 'paid' ? createdAt : null }, overrides);
+  return Object.assign(
+    createPayout(database, application),
+    { status, paidAt: status === 'paid' ? createdAt : null },
+    overrides,
+  );
 }
 
 export function addNotification(database: FakeDatabase, options: NotificationOptions): NotificationRecord {
   const { user, type, project, application, amountCents, ...overrides } = options;
-  const { id: projectId } = application ? getById(database.projects, application.projectId) : (project ?? addProject(database));
+  const { id: projectId } = application
+    ? getById(database.projects, application.projectId)
+    : (project ?? addProject(database));
   const event = { type, userId: user.id, projectId, applicationId: application?.id, amountCents };
   return Object.assign(createNotification(database, event), overrides);
 }

@@ -13,7 +13,14 @@ import type {
 
 type StoredProjectField =
   | keyof ProjectDraftInput
-  | 'id' | 'providerId' | 'revision' | 'state' | 'closeReason' | 'paymentStatus' | 'createdAt' | 'updatedAt';
+  | 'id'
+  | 'providerId'
+  | 'revision'
+  | 'state'
+  | 'closeReason'
+  | 'paymentStatus'
+  | 'createdAt'
+  | 'updatedAt';
 
 export type ProjectRecord = Pick<OwnedProject, StoredProjectField> & { providerRecord?: ProviderRecord };
 

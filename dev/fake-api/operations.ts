@@ -11,7 +11,7 @@ type ResultOf<Id extends FakeOperationId> = Exclude<Awaited<ReturnType<(typeof s
 
 export interface FakeRequest {
   operationId: FakeOperationId;
-  path: Record<string, string>;
+  path: unknown;
   query: Partial<Record<string, string>>;
   body: unknown;
 }

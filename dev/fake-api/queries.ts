@@ -37,7 +37,9 @@ export function sumBy<Row>(rows: Row[], getValue: (row: Row) => number): number 
 
 /** Rows with equal timestamps come in reverse insertion order. */
 export function sortLatestFirst<Row>(rows: Row[], getRowTimestamp: (row: Row) => string): Row[] {
-  return [...rows].reverse().sort((first, second) => getRowTimestamp(second).localeCompare(getRowTimestamp(first)));
+  return [...rows]
+    .reverse()
+    .sort((first, second) => getRowTimestamp(second).localeCompare(getRowTimestamp(first)));
 }
 
 /** The cursor is the index of the page's first item. */

@@ -16,7 +16,10 @@ import { toOwnedProject } from '../views/projects';
 
 const STATE_ORDER = ['inProgress', 'submitted', 'rejected', 'approved', 'expired', 'withdrawn'] as const;
 
-function assertCanApply({ database, user, body }: HandlerContext<'applyToProject'>, project: ProjectRecord): void {
+function assertCanApply(
+  { database, user, body }: HandlerContext<'applyToProject'>,
+  project: ProjectRecord,
+): void {
   const inProgressCount = filterByState(listApplicationsBy(database, user), 'inProgress').length;
   if (project.providerId === user.id) throw new RefusalError('OWN_PROJECT');
   if (project.state === 'draft') throw new RefusalError('NOT_FOUND');
@@ -64,7 +67,8 @@ export const applicationHandlers = {
 
     assertCanApply(context, project);
     const application = createApplication(database, project, user);
-    if (toOwnedProject(database, project).slotsFilled === project.slots) closeProject(database, project, 'full');
+    if (toOwnedProject(database, project).slotsFilled === project.slots)
+      closeProject(database, project, 'full');
     return toApplication(database, application);
   },
 

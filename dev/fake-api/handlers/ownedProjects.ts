@@ -55,7 +55,9 @@ export const ownedProjectHandlers = {
   },
 
   updateProjectText(context) {
-    const project = Object.assign(getOwnedProjectRecord(context), context.body, { updatedAt: getTimestamp() });
+    const project = Object.assign(getOwnedProjectRecord(context), context.body, {
+      updatedAt: getTimestamp(),
+    });
     return toOwnedProject(context.database, project);
   },
 
@@ -85,7 +87,9 @@ export const ownedProjectHandlers = {
 
   estimateAudience({ database, body }) {
     const conditions = parseConditions(body.conditions);
-    const count = database.users.filter((user) => user.roles.includes('participant') && isEligible(conditions, user)).length;
+    const count = database.users.filter(
+      (user) => user.roles.includes('participant') && isEligible(conditions, user),
+    ).length;
     return { participantCount: count < MINIMUM_SHOWN_AUDIENCE ? null : Math.round(count / 10) * 10 };
   },
 } satisfies Partial<Handlers>;

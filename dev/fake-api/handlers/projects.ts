@@ -15,7 +15,10 @@ const GET_SORT_KEY: Record<ProjectSortInput, (project: ProjectDetail) => number>
 
 function containsEveryWord(project: ProjectDetail, searchText: string): boolean {
   const text = `${project.title} ${project.description}`.toLowerCase();
-  return searchText.toLowerCase().split(/\s+/).every((word) => text.includes(word));
+  return searchText
+    .toLowerCase()
+    .split(/\s+/)
+    .every((word) => text.includes(word));
 }
 
 function findProjects({ database, user, query }: HandlerContext<'searchProjects'>): ProjectDetail[] {
@@ -42,7 +45,9 @@ function unhideProvider({ database, user, path }: HandlerContext<'unhideProvider
 export const projectHandlers = {
   searchProjects(context) {
     const getSortKey = GET_SORT_KEY[zProjectSortInput.parse(context.query.sort ?? 'newest')];
-    const projects = findProjects(context).reverse().sort((first, second) => getSortKey(first) - getSortKey(second));
+    const projects = findProjects(context)
+      .reverse()
+      .sort((first, second) => getSortKey(first) - getSortKey(second));
     return { ...selectPage(context.database, projects, context.query.cursor), correctedQuery: null };
   },
 
@@ -55,13 +60,20 @@ export const projectHandlers = {
   },
 
   reportProject({ database, user, path, body }) {
-    database.reports.push({ ...body, projectId: getById(database.projects, path.id).id, reporterId: user.id });
+    database.reports.push({
+      ...body,
+      projectId: getById(database.projects, path.id).id,
+      reporterId: user.id,
+    });
   },
 
   listHiddenProviders({ database, user, query }) {
     const providers = database.hiddenProviders
       .filter(({ userId }) => userId === user.id)
-      .map(({ providerId }) => ({ id: providerId, displayName: getById(database.users, providerId).displayName }));
+      .map(({ providerId }) => ({
+        id: providerId,
+        displayName: getById(database.users, providerId).displayName,
+      }));
     return selectPage(database, providers, query.cursor);
   },
 

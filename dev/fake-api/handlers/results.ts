@@ -1,4 +1,10 @@
-import type { AnswerValue, NumberStatistics, Submission, Task, TaskResult } from '@/services/api/generated/types.gen';
+import type {
+  AnswerValue,
+  NumberStatistics,
+  Submission,
+  Task,
+  TaskResult,
+} from '@/services/api/generated/types.gen';
 
 import type { HandlerContext, Handlers } from '../operations';
 import { filterByState, listApplicationsTo, selectPage, sumBy } from '../queries';
@@ -81,7 +87,11 @@ export const resultHandlers = {
   },
 
   exportCodebook(context) {
-    const rows = getOwnedProjectRecord(context).tasks.map((task) => [getColumnName(task), task.prompt, task.type]);
+    const rows = getOwnedProjectRecord(context).tasks.map((task) => [
+      getColumnName(task),
+      task.prompt,
+      task.type,
+    ]);
     return formatCsv([['column', 'prompt', 'type'], ...rows]);
   },
 } satisfies Partial<Handlers>;

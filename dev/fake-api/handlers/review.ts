@@ -4,7 +4,14 @@ import { DAY_MS } from '../../../server/src/domain/duration';
 import { RefusalError } from '../../../server/src/domain/refusal';
 import { type FakeDatabase, getTimestamp } from '../database';
 import type { Handlers } from '../operations';
-import { filterByState, getById, listProjectsOwnedBy, listSubmissionsTo, selectPage, sumBy } from '../queries';
+import {
+  filterByState,
+  getById,
+  listProjectsOwnedBy,
+  listSubmissionsTo,
+  selectPage,
+  sumBy,
+} from '../queries';
 import { approveApplication, rejectApplication } from '../rules/applications';
 import { toSubmission } from '../views/applications';
 
@@ -53,8 +60,14 @@ export const reviewHandlers = {
   },
 
   approveApplications: ({ database, user, body }) =>
-    approveSubmissions(database, listQueue(database, user).filter(({ id }) => body.applicationIds.includes(id))),
+    approveSubmissions(
+      database,
+      listQueue(database, user).filter(({ id }) => body.applicationIds.includes(id)),
+    ),
 
   approveProjectQueue: ({ database, user, path, body }) =>
-    approveSubmissions(database, listQueue(database, user, path.id).filter(({ submittedAt }) => submittedAt <= body.submittedUntil)),
+    approveSubmissions(
+      database,
+      listQueue(database, user, path.id).filter(({ submittedAt }) => submittedAt <= body.submittedUntil),
+    ),
 } satisfies Partial<Handlers>;

@@ -2,11 +2,21 @@ import type { ApplicationState, User } from '@/services/api/generated/types.gen'
 
 import { assertTransition } from '../../../server/src/domain/applicationState';
 import { selectSubmittedAttributes } from '../../../server/src/domain/profile';
-import { type ApplicationRecord, createId, type FakeDatabase, getTimestamp, type ProjectRecord } from '../database';
+import {
+  type ApplicationRecord,
+  createId,
+  type FakeDatabase,
+  getTimestamp,
+  type ProjectRecord,
+} from '../database';
 import { notifyParticipant } from './notifications';
 import { createPayout, transferPayout } from './payouts';
 
-export function createApplication(database: FakeDatabase, project: ProjectRecord, participant: User): ApplicationRecord {
+export function createApplication(
+  database: FakeDatabase,
+  project: ProjectRecord,
+  participant: User,
+): ApplicationRecord {
   const id = createId(database);
   const conditionFields = project.conditions.map(({ field }) => field);
   const application: ApplicationRecord = {
@@ -43,7 +53,11 @@ export function approveApplication(database: FakeDatabase, application: Applicat
   transferPayout(database, createPayout(database, application));
 }
 
-export function rejectApplication(database: FakeDatabase, application: ApplicationRecord, reason: string): void {
+export function rejectApplication(
+  database: FakeDatabase,
+  application: ApplicationRecord,
+  reason: string,
+): void {
   changeApplicationState(application, 'rejected');
   application.rejectReason = reason;
   notifyParticipant(database, application, 'applicationRejected');

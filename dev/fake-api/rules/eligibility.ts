@@ -1,7 +1,12 @@
 import countries from 'i18n-iso-countries';
 import languages from 'iso-639-1';
 
-import type { Condition, ConditionStatus, EvaluatedCondition, User } from '@/services/api/generated/types.gen';
+import type {
+  Condition,
+  ConditionStatus,
+  EvaluatedCondition,
+  User,
+} from '@/services/api/generated/types.gen';
 
 import { assertConditionsAreValid, normalizeCondition } from '../../../server/src/domain/conditions';
 import { GENDERS } from '../../../server/src/domain/model';
@@ -22,7 +27,12 @@ export function parseConditions(input: Condition[]): Condition[] {
 
 function getConditionStatus({ field, operator, value }: Condition, user: User): ConditionStatus {
   const age = calculateAge(user.birthYear, new Date());
-  const attributeByField = { age: [age], country: [user.country], gender: [user.gender], language: user.languages };
+  const attributeByField = {
+    age: [age],
+    country: [user.country],
+    gender: [user.gender],
+    language: user.languages,
+  };
   const ownValues = attributeByField[field].filter((ownValue) => ownValue !== null);
   if (ownValues.length === 0) return 'missing';
 

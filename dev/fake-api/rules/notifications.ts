@@ -1,7 +1,13 @@
 import type { NotificationType } from '@/services/api/generated/types.gen';
 
 import { describeNotification } from '../../../server/src/domain/notificationText';
-import { type ApplicationRecord, createId, type FakeDatabase, getTimestamp, type NotificationRecord } from '../database';
+import {
+  type ApplicationRecord,
+  createId,
+  type FakeDatabase,
+  getTimestamp,
+  type NotificationRecord,
+} from '../database';
 import { getById } from '../queries';
 
 export interface NotificationEvent {
@@ -30,7 +36,11 @@ export function createNotification(database: FakeDatabase, event: NotificationEv
   return notification;
 }
 
-export function notifyParticipant(database: FakeDatabase, application: ApplicationRecord, type: NotificationType): void {
+export function notifyParticipant(
+  database: FakeDatabase,
+  application: ApplicationRecord,
+  type: NotificationType,
+): void {
   const { id, participantId, projectId } = application;
   createNotification(database, { type, userId: participantId, projectId, applicationId: id });
 }

@@ -1,4 +1,10 @@
-import type { CloseReason, ProjectDraftInput, Task, TaskDraftInput, User } from '@/services/api/generated/types.gen';
+import type {
+  CloseReason,
+  ProjectDraftInput,
+  Task,
+  TaskDraftInput,
+  User,
+} from '@/services/api/generated/types.gen';
 
 import { assertTaskIsAnswerable, normalizeTask } from '../../../server/src/domain/tasks';
 import { createId, type FakeDatabase, getTimestamp, type ProjectRecord } from '../database';

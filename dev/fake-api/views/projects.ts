@@ -8,7 +8,9 @@ import { evaluateConditions, isEligible } from '../rules/eligibility';
 
 export function getClosingTime({ deadline, timeZone }: ProjectRecord): string {
   const utcMidnight = new Date(Date.parse(deadline) + DAY_MS);
-  const zonedMidnightMs = Date.parse(`${utcMidnight.toLocaleString('en-US', { timeZone, hourCycle: 'h23' })} UTC`);
+  const zonedMidnightMs = Date.parse(
+    `${utcMidnight.toLocaleString('en-US', { timeZone, hourCycle: 'h23' })} UTC`,
+  );
   const offsetMs = zonedMidnightMs - utcMidnight.getTime();
   return new Date(utcMidnight.getTime() - offsetMs).toISOString();
 }
@@ -60,7 +62,9 @@ export function toOwnedProject(database: FakeDatabase, project: ProjectRecord): 
 
 export function toProjectDetail(database: FakeDatabase, project: ProjectRecord, viewer: User): ProjectDetail {
   const { tasks, quote, statement, ...publicFields } = toOwnedProject(database, project);
-  const application = listApplicationsTo(database, project).find(({ participantId }) => participantId === viewer.id);
+  const application = listApplicationsTo(database, project).find(
+    ({ participantId }) => participantId === viewer.id,
+  );
   const conditions = evaluateConditions(project.conditions, viewer);
   const eligible = isEligible(project.conditions, viewer);
 
