@@ -40,7 +40,7 @@ export async function renderApp({ api, user, role, route, isOnline = true, devic
   if (role) usePreferencesStore.setState({ activeRole: role });
 
   function httpAdapter(config) {
-    if (device.isOnline) return api.adapter(config);
+    if (device.isOnline) return api.network.adapter(config);
     return Promise.reject(new AxiosError('Network Error', AxiosError.ERR_NETWORK, config));
   }
 
