@@ -14,9 +14,10 @@ interface AnswerRowProps {
   number: number;
   task: Task;
   value: AnswerValue | null;
+  emptyLabel?: string;
 }
 
-export function AnswerRow({ number, task, value }: AnswerRowProps): ReactElement {
+export function AnswerRow({ number, task, value, emptyLabel }: AnswerRowProps): ReactElement {
   const { t } = useTranslation('tasks');
   return (
     <View accessible style={styles.row}>
@@ -30,7 +31,7 @@ export function AnswerRow({ number, task, value }: AnswerRowProps): ReactElement
             <Icon key={rating} icon={Star} size={18} tone="accent" filled={rating <= value} />
           ))}
         <AppText variant="bodyStrong" tone={value === null ? 'muted' : 'default'} style={styles.text}>
-          {formatAnswer(task, value)}
+          {value === null ? (emptyLabel ?? t('skipped')) : formatAnswer(task, value)}
         </AppText>
       </View>
     </View>

@@ -15,6 +15,8 @@ type DraftEntry = { applicationId: string } & (
 );
 
 const FORMAT_VERSION = 1;
+/** Far above the longest valid answer. It keeps an accidental paste under the entry size limit. */
+const MAX_STORED_TEXT_LENGTH = 100_000;
 
 function getAccountPrefix(userId: string): string {
   return `tuppence.drafts/${userId}/`;
@@ -44,13 +46,23 @@ export function writeTasks(userId: string, applicationId: string, tasks: Task[])
     writeDraftEntry(userId, `tasks/${task.id}`, { kind: 'task', applicationId, task });
 }
 
+function limitLength<Value>(value: Value): Value | string {
+  return typeof value === 'string' ? value.slice(0, MAX_STORED_TEXT_LENGTH) : value;
+}
+
 export function writeAnswer(
   userId: string,
   applicationId: string,
   taskId: string,
   answer: DraftAnswer,
 ): void {
-  writeDraftEntry(userId, `answers/${taskId}`, { kind: 'answer', applicationId, taskId, answer });
+  const { input, value, replacedInput } = answer;
+  writeDraftEntry(userId, `answers/${taskId}`, {
+    kind: 'answer',
+    applicationId,
+    taskId,
+    answer: { ...answer, input: limitLength(input), value: limitLength(value), replacedInput: limitLength(replacedInput) },
+  });
 }
 
 export function removeApplicationEntries(userId: string, applicationId: string): Promise<void> {
