@@ -23,6 +23,8 @@ interface TaskRunnerProps {
   /** Shown at the top of every page. */
   notices?: ReactNode;
   summaryFooter: ReactNode;
+  /** Keeps the summary open during Submit, which would not include a later edit. */
+  isLocked?: boolean;
   onChange: (task: Task, input: AnswerInput) => void;
   onLastTaskPassed?: () => void;
   onClose: () => void;
@@ -39,6 +41,7 @@ export function TaskRunner({
   status,
   notices,
   summaryFooter,
+  isLocked = false,
   onChange,
   onLastTaskPassed,
   onClose,
@@ -54,6 +57,7 @@ export function TaskRunner({
   }
 
   function openPage(pageIndex: number, options = { isCorrecting: false }): void {
+    if (isLocked) return;
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(getTitle(pageIndex));
     setIndex(pageIndex);

@@ -16,7 +16,7 @@ export interface AnswerDraft extends StoredApplication {
 }
 
 const NO_DRAFTS: AnswerDrafts = { applications: {}, answers: {} };
-const NO_ANSWERS: DraftAnswers = {};
+export const NO_ANSWERS: DraftAnswers = {};
 
 /** Selects from the signed-in account's drafts. After a 401, memory can still hold another account's. */
 export function useAnswerDrafts<Selection>(select: (drafts: AnswerDrafts) => Selection): Selection {
@@ -32,9 +32,13 @@ export function useAnswerDraft(applicationId: string): AnswerDraft | undefined {
   });
 }
 
-export function useSaveStatus(answers: DraftAnswers): SaveStatus {
+export function useHasStorageError(): boolean {
+  return useAnswerDraftStore((state) => state.hasStorageError);
+}
+
+export function useSaveStatus(answers: DraftAnswers = NO_ANSWERS): SaveStatus {
   const isOnline = useIsOnline();
-  const hasStorageError = useAnswerDraftStore((state) => state.hasStorageError);
+  const hasStorageError = useHasStorageError();
   const hasSyncError = useAnswerDraftStore((state) => state.hasSyncError);
   const statuses = Object.values(answers).map(({ status }) => status);
 

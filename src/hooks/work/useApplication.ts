@@ -24,3 +24,8 @@ export function useRefreshApplication(): (applicationId: string) => Promise<Appl
     [queryClient],
   );
 }
+
+/** Returns the application that Submit has just put in the cache, without a request. */
+export function useCachedApplication(applicationId: string | undefined): Application | undefined {
+  return useQuery({ ...getApplicationQueryOptions(applicationId ?? ''), enabled: false }).data;
+}

@@ -9,6 +9,10 @@ export function findAnswerProblem(task: Task, answer: DraftAnswer | undefined): 
   return checkAnswer(task, answer?.input ?? null).problem;
 }
 
+export function isSubmittable(tasks: readonly Task[], answers: DraftAnswers): boolean {
+  return tasks.every((task) => findAnswerProblem(task, answers[task.id]) === undefined);
+}
+
 function isAnswered(answer: DraftAnswer | undefined): boolean {
   return answer !== undefined && answer.value !== null && ['pending', 'synced'].includes(answer.status);
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { Task } from '@/services/api/generated/types.gen';
+import { getErrorMessage, getRefusal } from '@/services/api/apiErrors';
+import type { DraftAnswers } from '@/utils/answers/draftAnswer';
+import { isSubmittable } from '@/utils/answers/draftProgress';
+
+interface SubmitFooterProps {
+  tasks: Task[];
+  answers: DraftAnswers;
+  isOnline: boolean;
+  isPending: boolean;
+  /** The last attempt's failure. */
+  error: unknown;
+  onSubmit: () => void;
+  onOpenProject: () => void;
+}
+
+export function SubmitFooter({ tasks, answers, isOnline, isPending, error, onSubmit, onOpenProject }: SubmitFooterProps): ReactElement {
+  const { t } = useTranslation('tasks');
+  const isComplete = isSubmittable(tasks, answers);
+  const refusalCode = getRefusal(error)?.code;
+  // The summary marks the answers that INVALID_ANSWERS lists, until they are edited.
+  const hasOwnMessage = refusalCode === 'NOT_ELIGIBLE' || refusalCode === 'INVALID_ANSWERS';
+
+  function getDisabledReason(): string | undefined {
+    if (!isComplete) return t('summary.incomplete');
+    return isOnline ? undefined : t('summary.offline');
+  }
+
+  return (
+    <ActionFooter
+      caption={t('summary.complete')}
+      disabledReason={getDisabledReason()}
+      error={error && !hasOwnMessage ? getErrorMessage(error) : undefined}
+    >
+      {refusalCode === 'NOT_ELIGIBLE' && (
+        <Notice
+          tone="danger"
+          title={t('notEligible.title')}
+          message={t('notEligible.message')}
+          action={{ label: t('notEligible.openProject'), onPress: onOpenProject }}
+        />
+      )}
+      <Button label={t('summary.submit')} busy={isPending} disabled={!isComplete || !isOnline} onPress={onSubmit} />
+    </ActionFooter>
+  );
+}

@@ -1,0 +1,19 @@
+import { i18n } from '@/i18n/i18n';
+import type { ApplicationSummary } from '@/services/api/generated/types.gen';
+import { formatDate, formatDayInline, formatTime } from '@/utils/formatDate';
+
+const t = i18n.getFixedT(null, 'work');
+
+/** "Due Jan 18, 11:59 PM" or "Sent today", in the phone's time zone. */
+export function describeStateDate({ state, stateChangedAt, project }: ApplicationSummary): string {
+  if (state !== 'inProgress') return t(`dates.${state}`, { date: formatDayInline(stateChangedAt) });
+
+  // `closesAt` is the first closed instant, which would read as 12:00 AM of the following day.
+  const lastOpenTime = Date.parse(project.closesAt) - 1;
+  const date = t('dayAndTime', { day: formatDayInline(lastOpenTime), time: formatTime(lastOpenTime) });
+  return t('dates.inProgress', { date });
+}
+
+export function describeAutoApproval({ autoApprovesAt }: ApplicationSummary): string | undefined {
+  return autoApprovesAt === null ? undefined : t('autoApproval', { date: formatDate(autoApprovesAt) });
+}
