@@ -1,9 +1,12 @@
 import type {
   Category,
   CountProjectsData,
+  ProjectCount,
   ProjectSortInput,
   ProjectSummary,
 } from '@/services/api/generated/types.gen';
+
+import { formatCount } from './formatNumber';
 
 export interface ProjectFilters {
   eligibleOnly: boolean;
@@ -36,6 +39,14 @@ export function toFilterQuery(text: string, filters: ProjectFilters): CountProje
     maxMinutes: filters.maxMinutes ?? undefined,
     category: filters.category ?? undefined,
   };
+}
+
+/** Interpolation values for a count's text. A capped count reads "1,000+". */
+export function getCountParams({ count, isCapped }: ProjectCount): {
+  count: number;
+  formattedCount: string;
+} {
+  return { count, formattedCount: formatCount(count) + (isCapped ? '+' : '') };
 }
 
 type Comparator = (first: ProjectSummary, second: ProjectSummary) => number;

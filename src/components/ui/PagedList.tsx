@@ -35,7 +35,7 @@ interface PagedListProps<Item> extends ForwardedProps<Item> {
 /** An infinite query as a list, with its loading, empty, error and next-page states. */
 export function PagedList<Item>({
   query,
-  items = [],
+  items,
   skeleton,
   empty,
   header,
@@ -48,7 +48,7 @@ export function PagedList<Item>({
   const { t } = useTranslation('ui');
   const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(onRefresh);
-  const requestNextPage = useNextPageRequest(query, items.length);
+  const requestNextPage = useNextPageRequest(query, items?.length ?? 0);
   const scrollProps = {
     refreshControl,
     keyboardDismissMode: 'on-drag',
@@ -70,11 +70,11 @@ export function PagedList<Item>({
   );
 
   // FlashList cannot stretch an empty component to centre it, so these states use a ScrollView.
-  if (query.data === undefined || items.length === 0) {
+  if (!items?.length) {
     return (
       <ScrollView {...scrollProps} contentContainerStyle={[styles.content, styles.stretched]}>
         {listHeader}
-        <QueryContent query={query} skeleton={skeleton}>
+        <QueryContent query={{ ...query, data: query.data ?? items }} skeleton={skeleton}>
           {() => empty}
         </QueryContent>
       </ScrollView>

@@ -1,6 +1,105 @@
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { Text } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-export function ProjectDetailScreen(): ReactElement {
-  return <Text>ProjectDetail</Text>;
+import { ATTRIBUTE_BY_CONDITION_FIELD } from '@/components/attributes/profileAttributes';
+import { ApplySheets } from '@/components/projects/ApplySheets';
+import { ProjectDetailSkeleton } from '@/components/projects/ProjectDetailSkeleton';
+import { ProjectFooter } from '@/components/projects/ProjectFooter';
+import { ProjectOverview } from '@/components/projects/ProjectOverview';
+import { ProjectSections } from '@/components/projects/ProjectSections';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { QueryContent } from '@/components/ui/QueryContent';
+import { ScreenLayout } from '@/components/ui/ScreenLayout';
+import { StackHeader } from '@/components/ui/StackHeader';
+import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
+import { useApplyFlow } from '@/hooks/projects/useApplyFlow';
+import { useProject } from '@/hooks/projects/useProject';
+import { useCurrentUser } from '@/hooks/session/useCurrentUser';
+import type { RootScreenProps } from '@/navigation/routes';
+import { getRefusal } from '@/services/api/apiErrors';
+import { updateFilters } from '@/stores/useExploreStore';
+
+import { ProjectMenu } from './ProjectMenu';
+
+export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'ProjectDetail'>): ReactElement {
+  const { projectId } = route.params;
+  const { t } = useTranslation('project');
+  const viewer = useCurrentUser();
+  const isOnline = useIsOnline();
+  const openDestination = useOpenDestination();
+  const { query, summary } = useProject(projectId);
+  const applyFlow = useApplyFlow({
+    projectId,
+    needsConsent: query.data?.eligible === true && query.data.consentText !== null,
+    onApplied: ({ id: applicationId, state }) => {
+      const screen = state === 'inProgress' ? 'TaskRunner' : 'ApplicationDetail';
+      openDestination({ screen, params: { applicationId } });
+    },
+  });
+  useRefetchOnScreenFocus(query.refetch);
+
+  function showEligibleProjects(): void {
+    updateFilters({ eligibleOnly: true });
+    openDestination({ screen: 'Explore' });
+  }
+
+  // A link with a malformed id is refused as invalid input.
+  const refusalCode = getRefusal(query.error)?.code;
+  if (refusalCode === 'NOT_FOUND' || refusalCode === 'INVALID_INPUT') {
+    return (
+      <ScreenLayout header={<StackHeader onBack={navigation.goBack} />}>
+        <EmptyState
+          icon={SearchX}
+          title={t('notFound.title')}
+          message={t('notFound.message')}
+          action={{ label: t('actions.findOthers'), onPress: () => openDestination({ screen: 'Explore' }) }}
+        />
+      </ScreenLayout>
+    );
+  }
+
+  return (
+    <ScreenLayout
+      header={
+        <StackHeader
+          onBack={navigation.goBack}
+          actions={summary && !summary.isOwn && <ProjectMenu project={summary} />}
+        />
+      }
+      footer={
+        summary && (
+          <ProjectFooter
+            project={summary}
+            applyFlow={applyFlow}
+            isOnline={isOnline}
+            onOpen={openDestination}
+          />
+        )
+      }
+      onRefresh={query.refetch}
+    >
+      {!isOnline && query.data && <OfflineBanner />}
+      {summary && <ProjectOverview project={summary} />}
+      <QueryContent query={query} skeleton={<ProjectDetailSkeleton showOverview={!summary} />}>
+        {(project) => (
+          <ProjectSections
+            project={project}
+            viewer={viewer}
+            onAddAttribute={(field) => applyFlow.addAttribute(ATTRIBUTE_BY_CONDITION_FIELD[field])}
+          />
+        )}
+      </QueryContent>
+      <ApplySheets
+        applyFlow={applyFlow}
+        project={query.data}
+        viewer={viewer}
+        isOnline={isOnline}
+        onShowEligibleProjects={showEligibleProjects}
+      />
+    </ScreenLayout>
+  );
 }

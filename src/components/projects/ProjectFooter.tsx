@@ -1,0 +1,72 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionFooter } from '@/components/ui/ActionFooter';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { ApplyFlow } from '@/hooks/projects/useApplyFlow';
+import type { Destination } from '@/navigation/routes';
+import type { ProjectSummary } from '@/services/api/generated/types.gen';
+import { getProjectStanding } from '@/utils/getProjectStanding';
+
+interface ProjectFooterProps {
+  project: ProjectSummary;
+  applyFlow: ApplyFlow;
+  isOnline: boolean;
+  onOpen: (destination: Destination) => void;
+}
+
+function getDestination({ id, applicationId, applicationState }: ProjectSummary): Destination {
+  if (applicationId === null) return { screen: 'OwnedProject', params: { projectId: id } };
+  const screen = applicationState === 'inProgress' ? 'TaskRunner' : 'ApplicationDetail';
+  return { screen, params: { applicationId } };
+}
+
+/** Project Detail's primary action. */
+export function ProjectFooter({ project, applyFlow, isOnline, onOpen }: ProjectFooterProps): ReactElement {
+  const { t } = useTranslation(['project', 'common']);
+  const standing = getProjectStanding(project);
+
+  switch (standing) {
+    case 'open':
+      return (
+        <ActionFooter
+          caption={t('actions.apply.caption')}
+          disabledReason={isOnline ? undefined : t('common:needsConnection')}
+          error={applyFlow.error}
+        >
+          <Button
+            label={t('actions.apply.label')}
+            busy={applyFlow.isApplying}
+            disabled={!isOnline}
+            onPress={applyFlow.startApply}
+          />
+        </ActionFooter>
+      );
+    case 'full':
+    case 'closed':
+    case 'expired':
+    case 'withdrawn':
+      return (
+        <ActionFooter>
+          <Notice tone="warning" icon={Lock} message={t(`actions.${standing}.caption`)} />
+          <Button
+            variant="secondary"
+            label={t('actions.findOthers')}
+            onPress={() => onOpen({ screen: 'Explore' })}
+          />
+        </ActionFooter>
+      );
+    default:
+      return (
+        <ActionFooter caption={t(`actions.${standing}.caption`)}>
+          <Button
+            variant={standing === 'inProgress' ? 'primary' : 'secondary'}
+            label={t(`actions.${standing}.label`)}
+            onPress={() => onOpen(getDestination(project))}
+          />
+        </ActionFooter>
+      );
+  }
+}

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { getErrorMessage } from '@/services/api/apiErrors';
+
+/** The props of a sheet that confirms a request. */
+export interface ConfirmationProps<Input = void> {
+  visible: boolean;
+  busy: boolean;
+  error: string | undefined;
+  disabledReason: string | undefined;
+  onConfirm: (input: Input) => void;
+  onClose: () => void;
+}
+
+export interface ConfirmedAction<Input = void> {
+  openSheet: () => void;
+  sheetProps: ConfirmationProps<Input>;
+}
+
+/** Runs `sendRequest` from a sheet, which closes on success and shows the message of a failure. */
+export function useConfirmedAction<Input = void>(
+  sendRequest: (input: Input) => Promise<unknown>,
+  onSuccess?: () => void,
+): ConfirmedAction<Input> {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [status, setStatus] = useState<'closed' | 'open' | 'busy'>('closed');
+  const [error, setError] = useState<string>();
+
+  async function confirmAction(input: Input): Promise<void> {
+    setStatus('busy');
+    setError(undefined);
+    try {
+      await sendRequest(input);
+    } catch (requestError) {
+      setStatus('open');
+      setError(getErrorMessage(requestError));
+      return;
+    }
+    setStatus('closed');
+    onSuccess?.();
+  }
+
+  return {
+    openSheet: () => {
+      setError(undefined);
+      setStatus('open');
+    },
+    sheetProps: {
+      visible: status !== 'closed',
+      busy: status === 'busy',
+      error,
+      disabledReason: isOnline ? undefined : t('needsConnection'),
+      onConfirm: (input) => void confirmAction(input),
+      onClose: () => {
+        if (status !== 'busy') setStatus('closed');
+      },
+    },
+  };
+}
