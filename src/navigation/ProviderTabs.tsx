@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useRecordActiveRole } from '@/hooks/navigation/useActiveRole';
-import { useReviewBadgeCount } from '@/hooks/review/useReviewBadgeCount';
+import { useBadgeCounts } from '@/hooks/notifications/useBadgeCounts';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { ProjectsScreen } from '@/screens/provider/ProjectsScreen';
 import { ReviewScreen } from '@/screens/provider/ReviewScreen';
@@ -14,7 +14,7 @@ const Tab = createBottomTabNavigator<ProviderTabParamList>();
 
 export function ProviderTabs(): ReactElement {
   useRecordActiveRole('provider');
-  const reviewCount = useReviewBadgeCount();
+  const { reviewQueueCount } = useBadgeCounts();
 
   return (
     <Tab.Navigator screenOptions={getTabOptions} tabBar={renderTabBar}>
@@ -22,7 +22,7 @@ export function ProviderTabs(): ReactElement {
       <Tab.Screen
         name="Review"
         component={ReviewScreen}
-        options={{ tabBarBadge: reviewCount > 0 ? reviewCount : undefined }}
+        options={{ tabBarBadge: reviewQueueCount > 0 ? reviewQueueCount : undefined }}
       />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>

@@ -1,0 +1,49 @@
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AmountLine } from '@/components/ui/AmountLine';
+import { AppText } from '@/components/ui/AppText';
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import type { ConfirmationState } from '@/components/ui/ConfirmationState';
+import { Notice } from '@/components/ui/Notice';
+import { Panel } from '@/components/ui/Panel';
+import type { OwnedProject } from '@/services/api/generated/types.gen';
+import { spacing } from '@/theme/tokens';
+import { formatCents } from '@/utils/formatNumber';
+
+interface CloseProjectSheetProps extends ConfirmationState {
+  project: OwnedProject;
+}
+
+export function CloseProjectSheet({ project, ...sheetProps }: CloseProjectSheetProps): ReactElement {
+  const { t } = useTranslation('provider');
+  const refundCents = project.statement.closeRefundCents;
+  const unusedSlotCount = refundCents / (project.rewardCents + project.feeCents);
+  const openWorkCount = project.inProgressCount + project.submittedCount;
+
+  return (
+    <ConfirmationSheet
+      {...sheetProps}
+      destructive
+      icon={Flag}
+      title={t('close.title')}
+      message={t('close.message')}
+      confirmLabel={t('close.confirm', { amount: formatCents(refundCents) })}
+      cancelLabel={t('close.cancel')}
+    >
+      <Panel style={styles.refund}>
+        <AmountLine isTotal tone="success" label={t('close.refund')} cents={refundCents} />
+        <AppText variant="secondary" tone="muted">
+          {t('close.refundDetail', { count: unusedSlotCount })}
+        </AppText>
+      </Panel>
+      {openWorkCount > 0 && <Notice message={t('close.openWork', { count: openWorkCount })} />}
+    </ConfirmationSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  refund: { gap: spacing.xs },
+});

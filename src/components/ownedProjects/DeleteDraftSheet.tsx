@@ -1,0 +1,32 @@
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
+import type { ConfirmationState } from '@/components/ui/ConfirmationState';
+import { Notice } from '@/components/ui/Notice';
+import type { OwnedProject } from '@/services/api/generated/types.gen';
+import { formatCents } from '@/utils/formatNumber';
+import { hasOpenCharge } from '@/utils/hasOpenCharge';
+
+interface DeleteDraftSheetProps extends ConfirmationState {
+  project: OwnedProject;
+}
+
+export function DeleteDraftSheet({ project, ...sheetProps }: DeleteDraftSheetProps): ReactElement {
+  const { t } = useTranslation('provider');
+  return (
+    <ConfirmationSheet
+      {...sheetProps}
+      destructive
+      icon={Trash}
+      title={t('delete.title')}
+      message={t('delete.message', { title: project.title })}
+      confirmLabel={t('actions.delete')}
+    >
+      {hasOpenCharge(project) && (
+        <Notice message={t('delete.openPayment', { amount: formatCents(project.quote.totalCents) })} />
+      )}
+    </ConfirmationSheet>
+  );
+}

@@ -1,3 +1,0 @@
-export function useReviewBadgeCount(): number {
-  return 0;
-}

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+
+import type { SubmissionSummary } from '@/services/api/generated/types.gen';
+
+interface SubmissionSelection {
+  /** Null outside selection mode. */
+  selectedIds: ReadonlySet<string> | null;
+  /** Leaves out selected submissions that have since left the queue. */
+  selectedSubmissions: SubmissionSummary[];
+  startSelection: () => void;
+  endSelection: () => void;
+  /** Also starts selection mode. */
+  toggleSubmission: (applicationId: string) => void;
+}
+
+export function useSubmissionSelection(submissions: readonly SubmissionSummary[]): SubmissionSelection {
+  const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+
+  function toggleSubmission(applicationId: string): void {
+    setSelectedIds((currentIds) => {
+      const nextIds = new Set(currentIds);
+      if (!nextIds.delete(applicationId)) nextIds.add(applicationId);
+      return nextIds;
+    });
+  }
+
+  return {
+    selectedIds: submissions.length > 0 ? selectedIds : null,
+    selectedSubmissions: submissions.filter(({ id }) => selectedIds?.has(id)),
+    startSelection: () => setSelectedIds(new Set()),
+    endSelection: () => setSelectedIds(null),
+    toggleSubmission,
+  };
+}
