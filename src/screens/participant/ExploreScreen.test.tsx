@@ -1,0 +1,237 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { renderApp } from '../../../test/renderApp';
+
+let api;
+
+beforeEach(() => {
+  api = new FakeApi();
+});
+
+function openExplore(user = api.addUser()) {
+  return renderApp({ api, user });
+}
+
+function addTwoProjects() {
+  api.addProject({ title: 'Sleep habits', rewardCents: 200, category: 'academic' });
+  api.addProject({ title: 'Morning coffee', rewardCents: 600, category: 'industry' });
+}
+
+async function typeSearch(text) {
+  fireEvent.changeText(await screen.findByLabelText('Search projects'), text);
+}
+
+async function pressControl(role, name) {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+function waitUntilGone(text) {
+  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+}
+
+describe('a row', () => {
+  test('shows the provider, reward, hourly rate, time and free slots', async () => {
+    api.addProject({ title: 'Sleep habits', rewardCents: 200, estMinutes: 8, slots: 42 });
+    await openExplore();
+
+    expect(await screen.findByRole('button', { name: /Sleep habits/ })).toHaveTextContent(
+      'Sleep habitsNorthfield Research$2.00$15.00/hr8 min42 slots leftYou qualify',
+    );
+  });
+
+  test('says when the viewer is not eligible', async () => {
+    api.addProject({ conditions: [{ field: 'country', operator: 'in', value: ['US'] }] });
+    await openExplore(api.addUser({ country: 'FR' }));
+
+    expect(await screen.findByText('Not eligible')).toBeOnTheScreen();
+  });
+
+  test('hints when only a missing attribute stands in the way', async () => {
+    api.addProject({ conditions: [{ field: 'country', operator: 'in', value: ['US'] }] });
+    await openExplore(api.addUser({ country: null }));
+
+    expect(await screen.findByText('Complete your profile and you may qualify.')).toBeOnTheScreen();
+  });
+
+  test('marks the viewer’s own project', async () => {
+    const user = api.addUser();
+    api.addProject({ provider: user });
+    await openExplore(user);
+
+    expect(await screen.findByText('Your project')).toBeOnTheScreen();
+  });
+
+  test('marks a project that the viewer has applied to', async () => {
+    const participant = api.addUser();
+    api.addApplication({ project: api.addProject(), participant });
+    await openExplore(participant);
+
+    expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  beforeEach(addTwoProjects);
+
+  test('narrows the list as the user types', async () => {
+    await openExplore();
+    await screen.findByText('Sleep habits');
+
+    await typeSearch('coff');
+
+    await waitUntilGone('Sleep habits');
+    expect(screen.getByText('Morning coffee')).toBeOnTheScreen();
+  });
+
+  test('keeps the old results until the new ones arrive', async () => {
+    await openExplore();
+    await screen.findByText('Sleep habits');
+    api.network.holdNextRequest('searchProjects');
+
+    await typeSearch('coff');
+
+    await screen.findByLabelText('Searching');
+    expect(screen.getByText('Sleep habits')).toBeOnTheScreen();
+  });
+
+  test('ignores a late reply to an earlier search', async () => {
+    await openExplore();
+    await screen.findByText('Sleep habits');
+    const releaseReply = api.network.holdNextRequest('searchProjects');
+    await typeSearch('coff');
+    await screen.findByLabelText('Searching');
+    await typeSearch('sleep');
+    await waitUntilGone('Morning coffee');
+
+    await act(async () => releaseReply());
+
+    expect(screen.queryByText('Morning coffee')).toBeNull();
+  });
+
+  test('refuses text past the limit', async () => {
+    await openExplore();
+
+    await typeSearch('a'.repeat(201));
+
+    expect(screen.getByText('Search with 200 characters or fewer.')).toBeOnTheScreen();
+  });
+
+  test('offers an earlier search when the field is focused and empty', async () => {
+    await openExplore();
+    await typeSearch('coffee');
+    fireEvent(screen.getByLabelText('Search projects'), 'submitEditing');
+    await pressControl('button', 'Clear search');
+
+    fireEvent(screen.getByLabelText('Search projects'), 'focus');
+    await pressControl('button', 'coffee');
+
+    expect(screen.getByLabelText('Search projects')).toHaveDisplayValue('coffee');
+  });
+
+  test('brings every project back from an empty result', async () => {
+    await openExplore();
+    await pressControl('checkbox', 'Industry');
+    await typeSearch('gardening');
+    await screen.findByText('No open projects match.');
+
+    await pressControl('button', 'Clear filters');
+
+    expect(await screen.findByText('2 open projects')).toBeOnTheScreen();
+  });
+});
+
+describe('filters', () => {
+  beforeEach(addTwoProjects);
+
+  test('count the matches before they are applied', async () => {
+    await openExplore();
+    await pressControl('button', 'Filters');
+
+    await pressControl('radio', '$5');
+
+    expect(await screen.findByRole('button', { name: 'Show 1 project' })).toBeOnTheScreen();
+  });
+
+  test('take a typed minimum reward', async () => {
+    await openExplore();
+    await pressControl('button', 'Filters');
+    await pressControl('radio', 'Other');
+
+    fireEvent.changeText(screen.getByLabelText('Minimum reward (USD)'), '$2.50');
+    await pressControl('button', 'Show 1 project');
+
+    expect(await screen.findByRole('button', { name: '$2.50+' })).toBeOnTheScreen();
+  });
+
+  test('refuse a minimum above every possible reward', async () => {
+    await openExplore();
+    await pressControl('button', 'Filters');
+    await pressControl('radio', 'Other');
+
+    fireEvent.changeText(screen.getByLabelText('Minimum reward (USD)'), '501');
+
+    expect(screen.getByText('No project pays more than $500.')).toBeOnTheScreen();
+  });
+
+  test('survive a restart', async () => {
+    const app = await openExplore();
+    await pressControl('checkbox', 'Industry');
+
+    await app.restartApp();
+
+    expect(await screen.findByRole('checkbox', { name: 'Industry' })).toBeChecked();
+  });
+
+  test('send the chosen sort to the server', async () => {
+    await openExplore();
+    await pressControl('button', 'Sort by: Newest');
+
+    await pressControl('radio', 'Best per hour');
+
+    await waitFor(() =>
+      expect(api.network.getRequests('searchProjects').at(-1).query.sort).toBe('bestPerHour'),
+    );
+  });
+});
+
+describe('without the server', () => {
+  beforeEach(addTwoProjects);
+
+  test('a timeout offers a retry', async () => {
+    api.network.failRequests('searchProjects', 'timeout');
+    await openExplore();
+    await screen.findByText('That took too long');
+    api.network.clearFault('searchProjects');
+
+    await pressControl('button', 'Try again');
+
+    expect(await screen.findByText('Sleep habits')).toBeOnTheScreen();
+  });
+
+  test('cached results show with their age', async () => {
+    const app = await openExplore();
+    await screen.findByText('Sleep habits');
+
+    app.setOnline(false);
+
+    expect(screen.getByText(/^Offline\. Showing projects from \d+:\d\d/)).toBeOnTheScreen();
+  });
+
+  test('a new search looks through the cached projects', async () => {
+    const app = await openExplore();
+    await screen.findByText('Sleep habits');
+    app.setOnline(false);
+
+    await typeSearch('COFFEE');
+
+    await waitUntilGone('Sleep habits');
+    expect(screen.getByText('Morning coffee')).toBeOnTheScreen();
+  });
+
+  test('an empty cache does not look like an empty marketplace', async () => {
+    await renderApp({ api, user: api.addUser(), isOnline: false });
+
+    expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  });
+});
