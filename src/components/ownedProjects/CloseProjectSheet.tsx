@@ -6,14 +6,14 @@ import { StyleSheet } from 'react-native';
 import { AmountLine } from '@/components/ui/AmountLine';
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import type { ConfirmationState } from '@/components/ui/ConfirmationState';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
+import type { ConfirmationProps } from '@/hooks/api/useConfirmedAction';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
 import { formatCents } from '@/utils/formatNumber';
 
-interface CloseProjectSheetProps extends ConfirmationState {
+interface CloseProjectSheetProps extends ConfirmationProps {
   project: OwnedProject;
 }
 
@@ -26,6 +26,8 @@ export function CloseProjectSheet({ project, ...sheetProps }: CloseProjectSheetP
   return (
     <ConfirmationSheet
       {...sheetProps}
+      // The deadline or the last applicant can close the project while the sheet is open.
+      visible={sheetProps.visible && project.state === 'published'}
       destructive
       icon={Flag}
       title={t('close.title')}

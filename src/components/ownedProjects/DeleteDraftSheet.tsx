@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import type { ConfirmationState } from '@/components/ui/ConfirmationState';
 import { Notice } from '@/components/ui/Notice';
+import type { ConfirmationProps } from '@/hooks/api/useConfirmedAction';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { formatCents } from '@/utils/formatNumber';
 import { hasOpenCharge } from '@/utils/hasOpenCharge';
 
-interface DeleteDraftSheetProps extends ConfirmationState {
+interface DeleteDraftSheetProps extends ConfirmationProps {
   project: OwnedProject;
 }
 

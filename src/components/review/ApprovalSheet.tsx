@@ -6,12 +6,12 @@ import { StyleSheet } from 'react-native';
 import { AmountLine } from '@/components/ui/AmountLine';
 import { AppText } from '@/components/ui/AppText';
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
-import type { ConfirmationState } from '@/components/ui/ConfirmationState';
 import { Panel } from '@/components/ui/Panel';
+import type { ConfirmationProps } from '@/hooks/api/useConfirmedAction';
 import type { ApprovalTotal } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
 
-interface ApprovalSheetProps extends ConfirmationState {
+interface ApprovalSheetProps extends ConfirmationProps {
   total: ApprovalTotal;
   /** The participant or project that the approval covers. */
   subject?: string;

@@ -11,7 +11,7 @@ import { FilterPill } from '@/components/ui/FilterPill';
 import { PillRow } from '@/components/ui/PillRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
-import type { RequestStatus } from '@/hooks/api/useRequestStatus';
+import type { ConfirmationProps } from '@/hooks/api/useConfirmedAction';
 import { zRejectionInput } from '@/services/api/generated/zod.gen';
 import { formatCents } from '@/utils/formatNumber';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -20,11 +20,8 @@ const COMMON_REASONS = ['tooFast', 'offTopic', 'attentionCheck', 'inconsistent']
 const reasonSchema = zRejectionInput.shape.reason;
 const rejectionSchema = z.object({ reason: z.string().trim().pipe(reasonSchema) });
 
-interface RejectionSheetProps extends RequestStatus {
-  visible: boolean;
+interface RejectionSheetProps extends ConfirmationProps<string> {
   rewardCents: number;
-  onClose: () => void;
-  onReject: (reason: string) => void;
 }
 
 /** The form outlives the sheet, so a reason is kept while the provider rereads the answers. */
@@ -35,7 +32,7 @@ export function RejectionSheet({
   disabledReason,
   error,
   onClose,
-  onReject,
+  onConfirm,
 }: RejectionSheetProps): ReactElement {
   const { t } = useTranslation('review');
   const { control, handleSubmit } = useForm({
@@ -44,7 +41,7 @@ export function RejectionSheet({
   });
   const { field, fieldState } = useController({ control, name: 'reason' });
   const maxLength = reasonSchema.maxLength ?? undefined;
-  const submitReason = handleSubmit(({ reason }) => onReject(reason), playErrorHaptic);
+  const submitReason = handleSubmit(({ reason }) => onConfirm(reason), playErrorHaptic);
   const reasonError =
     fieldState.error?.type === 'too_big'
       ? t('rejection.reasonTooLong', { maxLength })
@@ -53,9 +50,7 @@ export function RejectionSheet({
   return (
     <Sheet
       visible={visible}
-      onClose={() => {
-        if (!busy) onClose();
-      }}
+      onClose={onClose}
       title={t('rejection.title')}
       footer={
         <ActionGroup disabledReason={disabledReason} error={error}>

@@ -7,7 +7,6 @@ import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { getErrorMessage } from '@/services/api/apiErrors';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
-import { shareLink } from '@/services/device/systemSharing';
 
 import { useDuplicateProject } from './useDuplicateProject';
 

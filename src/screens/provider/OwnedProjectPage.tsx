@@ -115,7 +115,7 @@ export function OwnedProjectPage({ project, query }: OwnedProjectPageProps): Rea
         project={project}
         actions={actions}
         openSheet={openSheet}
-        onOpenSheet={setOpenSheet}
+        onClose={() => setOpenSheet(null)}
       />
     </ScreenLayout>
   );

@@ -6,7 +6,6 @@ import { DeleteDraftSheet } from '@/components/ownedProjects/DeleteDraftSheet';
 import { ProjectMenuSheet } from '@/components/ownedProjects/ProjectMenuSheet';
 import { ExportSheet } from '@/components/results/ExportSheet';
 import { useToast } from '@/components/ui/useToast';
-import { useRequestStatus } from '@/hooks/api/useRequestStatus';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useCloseProject } from '@/hooks/ownedProjects/useCloseProject';
 import { useDeleteDraft } from '@/hooks/ownedProjects/useDeleteDraft';
@@ -15,13 +14,13 @@ import { useExportFile } from '@/hooks/results/useExportFile';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { playSuccessHaptic } from '@/utils/haptics';
 
-export type OwnedProjectSheet = 'menu' | 'close' | 'delete' | 'export';
+export type OwnedProjectSheet = 'menu' | 'export';
 
 interface OwnedProjectSheetsProps {
   project: OwnedProject;
   actions: OwnedProjectActions;
   openSheet: OwnedProjectSheet | null;
-  onOpenSheet: (sheet: OwnedProjectSheet | null) => void;
+  onClose: () => void;
 }
 
 /** The sheets of `OwnedProjectScreen`, with the requests that they confirm. */
@@ -29,64 +28,38 @@ export function OwnedProjectSheets({
   project,
   actions,
   openSheet,
-  onOpenSheet,
+  onClose,
 }: OwnedProjectSheetsProps): ReactElement {
   const { t } = useTranslation('provider');
   const navigation = useRootNavigation();
   const showToast = useToast();
-  const closure = useCloseProject(project.id);
-  const closureStatus = useRequestStatus(closure);
-  const deletion = useDeleteDraft(project.id);
-  const deletionStatus = useRequestStatus(deletion);
   const fileExport = useExportFile(project.id);
-
-  function closeSheet(): void {
-    onOpenSheet(null);
-    closure.reset();
-    deletion.reset();
-  }
-
-  function handleProjectClosed(): void {
-    closeSheet();
+  const closure = useCloseProject(project.id, () => {
     playSuccessHaptic();
     showToast({ message: t('close.done') });
-  }
-
-  function handleDraftDeleted(): void {
-    closeSheet();
+  });
+  const deletion = useDeleteDraft(project.id, () => {
     showToast({ message: t('delete.done') });
     navigation.goBack();
-  }
+  });
 
   return (
     <>
       <ProjectMenuSheet
         visible={openSheet === 'menu'}
         project={project}
-        disabledReason={closureStatus.disabledReason}
-        onClose={closeSheet}
+        disabledReason={closure.sheetProps.disabledReason}
+        onClose={onClose}
         onEdit={actions.editProject}
         onDuplicate={actions.duplicateProject}
-        onCloseProject={() => onOpenSheet('close')}
-        onDeleteDraft={() => onOpenSheet('delete')}
+        onCloseProject={closure.openSheet}
+        onDeleteDraft={deletion.openSheet}
       />
-      <CloseProjectSheet
-        {...closureStatus}
-        visible={openSheet === 'close' && project.state === 'published'}
-        project={project}
-        onClose={closeSheet}
-        onConfirm={() => closure.mutate(undefined, { onSuccess: handleProjectClosed })}
-      />
-      <DeleteDraftSheet
-        {...deletionStatus}
-        visible={openSheet === 'delete' && project.state === 'draft'}
-        project={project}
-        onClose={closeSheet}
-        onConfirm={() => deletion.mutate(undefined, { onSuccess: handleDraftDeleted })}
-      />
+      <CloseProjectSheet {...closure.sheetProps} project={project} />
+      <DeleteDraftSheet {...deletion.sheetProps} project={project} />
       <ExportSheet
         visible={openSheet === 'export'}
-        onClose={closeSheet}
+        onClose={onClose}
         onExport={fileExport.exportFile}
         pendingKind={fileExport.pendingKind}
         error={fileExport.errorMessage}

@@ -1,9 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { NotificationBell } from '@/components/notifications/NotificationBell';
+import { ApprovalSheet } from '@/components/review/ApprovalSheet';
+import { describeApproval } from '@/components/review/describeApproval';
 import { EmptyQueue } from '@/components/review/EmptyQueue';
 import { QueueFilter } from '@/components/review/QueueFilter';
 import { QueueHeader } from '@/components/review/QueueHeader';
@@ -17,17 +19,18 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonRows } from '@/components/ui/SkeletonRows';
 import { TabHeader } from '@/components/ui/TabHeader';
+import { useToast } from '@/components/ui/useToast';
 import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useNotificationBell } from '@/hooks/notifications/useNotificationBell';
+import { useBatchApproval } from '@/hooks/review/useBatchApproval';
 import { useReviewQueue } from '@/hooks/review/useReviewQueue';
 import { useSubmissionSelection } from '@/hooks/review/useSubmissionSelection';
 import type { ProviderTabParamList } from '@/navigation/routes';
 import { spacing } from '@/theme/tokens';
 import { type ApprovalBatch, calculateBatchTotal } from '@/utils/approvalBatch';
-
-import { BatchApprovalSheet } from './BatchApprovalSheet';
+import { playSuccessHaptic } from '@/utils/haptics';
 
 type ReviewScreenProps = BottomTabScreenProps<ProviderTabParamList, 'Review'>;
 
@@ -40,7 +43,12 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
   const queue = useReviewQueue(projectId);
   const submissions = queue.items ?? [];
   const selection = useSubmissionSelection(submissions);
-  const [batchToConfirm, setBatchToConfirm] = useState<ApprovalBatch | null>(null);
+  const showToast = useToast();
+  const approval = useBatchApproval((total) => {
+    playSuccessHaptic();
+    showToast({ message: describeApproval(total) });
+    selection.endSelection();
+  });
   useRefetchOnScreenFocus(queue.refetch);
 
   const isSelecting = selection.selectedIds !== null;
@@ -87,7 +95,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
     <SelectionFooter
       total={calculateBatchTotal(selectedBatch)}
       disabledReason={isOnline ? undefined : t('common:needsConnection')}
-      onApprove={() => setBatchToConfirm(selectedBatch)}
+      onApprove={() => approval.openSheet(selectedBatch)}
     />
   );
 
@@ -105,7 +113,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
             <QueueHeader
               projects={queue.projects}
               dueSoonCount={queue.dueSoonCount}
-              onApproveAll={(project) => setBatchToConfirm({ type: 'project', project })}
+              onApproveAll={(project) => approval.openSheet({ type: 'project', project })}
             />
           )
         }
@@ -130,11 +138,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
           <EmptyQueue isFiltered={projectId !== undefined} onShowAll={() => filterByProject(undefined)} />
         }
       />
-      <BatchApprovalSheet
-        batch={batchToConfirm}
-        onClose={() => setBatchToConfirm(null)}
-        onApproved={selection.endSelection}
-      />
+      <ApprovalSheet {...approval.sheetProps} />
     </ScreenLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,8 +8,7 @@ import { RejectionSheet } from '@/components/review/RejectionSheet';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/useToast';
-import { useRequestStatus } from '@/hooks/api/useRequestStatus';
-import { type Decision, useDecideSubmission } from '@/hooks/review/useDecideSubmission';
+import { useSubmissionDecision } from '@/hooks/review/useSubmissionDecision';
 import type { Submission } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
 import { formatCents } from '@/utils/formatNumber';
@@ -25,43 +24,30 @@ interface SubmissionFooterProps {
 export function SubmissionFooter({ submission, hasNext, onContinue }: SubmissionFooterProps): ReactElement {
   const { t } = useTranslation('review');
   const showToast = useToast();
-  const decision = useDecideSubmission(submission.id);
-  const status = useRequestStatus(decision);
-  const [openSheet, setOpenSheet] = useState<Decision['type'] | null>(null);
   const { rewardCents, state } = submission;
   const total = { approvedCount: 1, rewardsCents: rewardCents };
-  const disabled = status.disabledReason !== undefined;
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-    decision.reset();
-  }
-
-  function sendDecision(body: Decision): void {
-    decision.mutate(body, {
-      onSuccess: () => {
-        closeSheet();
-        playSuccessHaptic();
-        showToast({ message: body.type === 'approve' ? describeApproval(total) : t('rejection.done') });
-        onContinue();
-      },
-    });
-  }
+  const { approval, rejection } = useSubmissionDecision(submission.id, (decidedState) => {
+    playSuccessHaptic();
+    showToast({ message: decidedState === 'approved' ? describeApproval(total) : t('rejection.done') });
+    onContinue();
+  });
+  const { disabledReason } = approval.sheetProps;
+  const disabled = disabledReason !== undefined;
 
   return (
     <>
       {state === 'submitted' && (
-        <ActionFooter direction="row" disabledReason={status.disabledReason}>
+        <ActionFooter direction="row" disabledReason={disabledReason}>
           <Button
             variant="secondary"
             label={t('submission.reject')}
             disabled={disabled}
-            onPress={() => setOpenSheet('reject')}
+            onPress={rejection.openSheet}
           />
           <Button
             label={t('submission.approve', { amount: formatCents(rewardCents) })}
             disabled={disabled}
-            onPress={() => setOpenSheet('approve')}
+            onPress={approval.openSheet}
             style={styles.approveButton}
           />
         </ActionFooter>
@@ -72,20 +58,11 @@ export function SubmissionFooter({ submission, hasNext, onContinue }: Submission
         </ActionFooter>
       )}
       <ApprovalSheet
-        {...status}
-        visible={openSheet === 'approve'}
+        {...approval.sheetProps}
         total={total}
         subject={t('participant', { code: submission.participantCode })}
-        onClose={closeSheet}
-        onConfirm={() => sendDecision({ type: 'approve' })}
       />
-      <RejectionSheet
-        {...status}
-        visible={openSheet === 'reject'}
-        rewardCents={rewardCents}
-        onClose={closeSheet}
-        onReject={(reason) => sendDecision({ type: 'reject', reason })}
-      />
+      <RejectionSheet {...rejection.sheetProps} rewardCents={rewardCents} />
     </>
   );
 }
