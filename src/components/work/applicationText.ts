@@ -17,3 +17,8 @@ export function describeStateDate({ state, stateChangedAt, project }: Applicatio
 export function describeAutoApproval({ autoApprovesAt }: ApplicationSummary): string | undefined {
   return autoApprovesAt === null ? undefined : t('autoApproval', { date: formatDate(autoApprovesAt) });
 }
+
+/** The code lets support find the submission. */
+export function getSupportSubject({ participantCode, project }: ApplicationSummary): string {
+  return t('supportSubject', { code: participantCode, title: project.title });
+}
