@@ -23,7 +23,12 @@ export function AnswerList({ answers, emptyLabel, ...listProps }: AnswerListProp
     <TaskList
       {...listProps}
       renderRow={(task, index) => (
-        <AnswerRow number={index + 1} task={task} value={valuesByTaskId.get(task.id) ?? null} emptyLabel={emptyLabel} />
+        <AnswerRow
+          number={index + 1}
+          task={task}
+          value={valuesByTaskId.get(task.id) ?? null}
+          emptyLabel={emptyLabel}
+        />
       )}
     />
   );

@@ -25,7 +25,13 @@ const APPEARANCES = {
   problem: { icon: CircleAlert, iconTone: 'danger', titleTone: 'danger' },
 } as const;
 
-export function AnswerSummaryRow({ number, task, answer, problem, onPress }: AnswerSummaryRowProps): ReactElement {
+export function AnswerSummaryRow({
+  number,
+  task,
+  answer,
+  problem,
+  onPress,
+}: AnswerSummaryRowProps): ReactElement {
   const { t } = useTranslation('tasks');
   const value = answer?.value ?? null;
   const validAppearance = value === null ? APPEARANCES.skipped : APPEARANCES.answered;
@@ -35,9 +41,14 @@ export function AnswerSummaryRow({ number, task, answer, problem, onPress }: Ans
       {...(problem ? APPEARANCES.problem : validAppearance)}
       title={problem?.message ?? formatAnswer(task, value)}
       titleLines={2}
-      subtitle={t(task.required ? 'numberedPrompt' : 'numberedOptionalPrompt', { number, prompt: task.prompt })}
+      subtitle={t(task.required ? 'numberedPrompt' : 'numberedOptionalPrompt', {
+        number,
+        prompt: task.prompt,
+      })}
       subtitleLines={2}
-      trailing={answer?.replacedInput !== undefined && <StatusBadge tone="info" label={t('replaced.badge')} />}
+      trailing={
+        answer?.replacedInput !== undefined && <StatusBadge tone="info" label={t('replaced.badge')} />
+      }
       onPress={onPress}
     />
   );

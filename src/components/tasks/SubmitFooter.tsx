@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { describeConditions } from '@/components/eligibility/describeConditions';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -17,13 +18,22 @@ interface SubmitFooterProps {
   /** The last attempt's failure. */
   error: unknown;
   onSubmit: () => void;
-  onOpenProject: () => void;
+  onOpenProfile: () => void;
 }
 
-export function SubmitFooter({ tasks, answers, isOnline, isPending, error, onSubmit, onOpenProject }: SubmitFooterProps): ReactElement {
+export function SubmitFooter({
+  tasks,
+  answers,
+  isOnline,
+  isPending,
+  error,
+  onSubmit,
+  onOpenProfile,
+}: SubmitFooterProps): ReactElement {
   const { t } = useTranslation('tasks');
   const isComplete = isSubmittable(tasks, answers);
-  const refusalCode = getRefusal(error)?.code;
+  const { code: refusalCode, conditions = [] } = getRefusal(error) ?? {};
+  const unmetConditions = describeConditions(conditions.filter(({ status }) => status !== 'met'));
   // The summary marks the answers that INVALID_ANSWERS lists, until they are edited.
   const hasOwnMessage = refusalCode === 'NOT_ELIGIBLE' || refusalCode === 'INVALID_ANSWERS';
 
@@ -42,11 +52,18 @@ export function SubmitFooter({ tasks, answers, isOnline, isPending, error, onSub
         <Notice
           tone="danger"
           title={t('notEligible.title')}
-          message={t('notEligible.message')}
-          action={{ label: t('notEligible.openProject'), onPress: onOpenProject }}
+          message={t('notEligible.message', {
+            conditions: unmetConditions.map(({ text }) => text).join('; '),
+          })}
+          action={{ label: t('notEligible.openProfile'), onPress: onOpenProfile }}
         />
       )}
-      <Button label={t('summary.submit')} busy={isPending} disabled={!isComplete || !isOnline} onPress={onSubmit} />
+      <Button
+        label={t('summary.submit')}
+        busy={isPending}
+        disabled={!isComplete || !isOnline}
+        onPress={onSubmit}
+      />
     </ActionFooter>
   );
 }

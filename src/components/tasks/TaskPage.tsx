@@ -43,13 +43,19 @@ export function TaskPage({ replacedInput, ...controlProps }: TaskPageProps): Rea
   return (
     <>
       <View style={styles.heading}>
-        <AppText variant="title" role="heading" style={task.prompt.length > MAX_TITLE_PROMPT_LENGTH && styles.longPrompt}>
+        <AppText
+          variant="title"
+          role="heading"
+          style={task.prompt.length > MAX_TITLE_PROMPT_LENGTH && styles.longPrompt}
+        >
           {task.prompt}
         </AppText>
         <AppText tone="muted">{describeTask(task)}</AppText>
       </View>
       <Control {...controlProps} />
-      {canClear && <Button variant="text" label={t('clearAnswer')} onPress={() => onChange(null)} style={styles.clear} />}
+      {canClear && (
+        <Button variant="text" label={t('clearAnswer')} onPress={() => onChange(null)} style={styles.clear} />
+      )}
       {replacedInput !== undefined && (
         <Notice
           tone="info"

@@ -53,7 +53,9 @@ export function TaskRunner({
   const task = tasks[index];
 
   function getTitle(pageIndex: number): string {
-    return pageIndex === summaryIndex ? t('summary.title') : t('position', { number: pageIndex + 1, total: tasks.length });
+    return pageIndex === summaryIndex
+      ? t('summary.title')
+      : t('position', { number: pageIndex + 1, total: tasks.length });
   }
 
   function openPage(pageIndex: number, options = { isCorrecting: false }): void {

@@ -53,7 +53,8 @@ export function TaskStep({
   const problem = findAnswerProblem(task, answer);
   const [settledProblemKind] = useDebounce(problem?.kind, ERROR_DELAY_MS);
   const needsCorrection = problem !== undefined && problem.kind !== 'missing';
-  const showsProblem = showsAllProblems || (needsCorrection && (wasNextRefused || settledProblemKind === 'invalid'));
+  const showsProblem =
+    showsAllProblems || (needsCorrection && (wasNextRefused || settledProblemKind === 'invalid'));
 
   // The field is the last thing on the page, and a long prompt would leave it under the keyboard.
   useEffect(() => {
@@ -77,7 +78,11 @@ export function TaskStep({
   const footer = (
     <ActionFooter direction="row">
       {onBack && <Button variant="secondary" label={t('common:actions.back')} onPress={onBack} />}
-      <Button label={needsCorrection && showsProblem ? t('fixLater') : nextLabel} onPress={handleNext} style={styles.next} />
+      <Button
+        label={needsCorrection && showsProblem ? t('fixLater') : nextLabel}
+        onPress={handleNext}
+        style={styles.next}
+      />
       {onOpenSummary && <IconButton icon={ListChecks} label={t('allTasks')} onPress={onOpenSummary} />}
     </ActionFooter>
   );

@@ -35,7 +35,13 @@ const PAYOUT_BADGES = {
   failed: { icon: CircleAlert, tone: 'danger' },
 } as const;
 
-export function ApplicationCard({ application, progress, onOpen, onContinue, onContactSupport }: ApplicationCardProps): ReactElement {
+export function ApplicationCard({
+  application,
+  progress,
+  onOpen,
+  onContinue,
+  onContactSupport,
+}: ApplicationCardProps): ReactElement {
   const { t } = useTranslation('work');
   const { state, project, payoutStatus, rejectReason } = application;
 
@@ -49,10 +55,13 @@ export function ApplicationCard({ application, progress, onOpen, onContinue, onC
             <AppText variant="itemTitle" numberOfLines={3}>
               {project.title}
             </AppText>
-<AppText variant="secondary" tone="muted">{describeStateDate(application)}</AppText>
+            <AppText variant="secondary" tone="muted">
+              {describeStateDate(application)}
+            </AppText>
           </View>
-            <AppText variant="itemTitle" tone={getRewardTone(state)}>
-{formatCents(project.rewardCents)}</AppText>
+          <AppText variant="itemTitle" tone={getRewardTone(state)}>
+            {formatCents(project.rewardCents)}
+          </AppText>
         </View>
         {state === 'submitted' && (
           <View style={styles.status}>
@@ -62,9 +71,13 @@ export function ApplicationCard({ application, progress, onOpen, onContinue, onC
             </AppText>
           </View>
         )}
-        {payoutStatus !== null && <StatusBadge {...PAYOUT_BADGES[payoutStatus]} label={t(`badges.${payoutStatus}`)} />}
+        {payoutStatus !== null && (
+          <StatusBadge {...PAYOUT_BADGES[payoutStatus]} label={t(`badges.${payoutStatus}`)} />
+        )}
       </AppPressable>
-      {state === 'inProgress' && <WorkProgressRow project={project} progress={progress} onContinue={onContinue} />}
+      {state === 'inProgress' && (
+        <WorkProgressRow project={project} progress={progress} onContinue={onContinue} />
+      )}
       {rejectReason !== null && <RejectionNotice reason={rejectReason} onContactSupport={onContactSupport} />}
     </Panel>
   );
@@ -75,5 +88,11 @@ const styles = StyleSheet.create({
   pressable: { gap: spacing.md, margin: -spacing.lg, padding: spacing.lg },
   heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   titles: { flex: 1, gap: 2 },
-  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });

@@ -20,7 +20,11 @@ interface ApplicationOverviewProps {
   onContactSupport: () => void;
 }
 
-export function ApplicationOverview({ application, hasPayoutAccount, onContactSupport }: ApplicationOverviewProps): ReactElement {
+export function ApplicationOverview({
+  application,
+  hasPayoutAccount,
+  onContactSupport,
+}: ApplicationOverviewProps): ReactElement {
   const { t } = useTranslation('work', { keyPrefix: 'detail' });
   const { project, state, answeredCount, participantCode, rejectReason } = application;
 
@@ -36,7 +40,10 @@ export function ApplicationOverview({ application, hasPayoutAccount, onContactSu
         <StatRow
           stats={[
             { label: t('reward'), value: formatCents(project.rewardCents), tone: getRewardTone(state) },
-            { label: t('answered'), value: t('answeredValue', { answered: answeredCount, total: project.taskCount }) },
+            {
+              label: t('answered'),
+              value: t('answeredValue', { answered: answeredCount, total: project.taskCount }),
+            },
             { label: t('code'), value: participantCode },
           ]}
         />

@@ -21,7 +21,11 @@ interface SubmittedSheetProps {
   onClose: () => void;
 }
 
-export function SubmittedSheet({ application, hasPayoutAccount, onClose }: SubmittedSheetProps): ReactElement {
+export function SubmittedSheet({
+  application,
+  hasPayoutAccount,
+  onClose,
+}: SubmittedSheetProps): ReactElement {
   const { t } = useTranslation(['work', 'common']);
 
   return (

@@ -39,7 +39,12 @@ export function WorkProgressRow({ project, progress, onContinue }: WorkProgressR
           </AppText>
         )}
       </View>
-      <Button compact label={t('continue')} aria-label={t('continueProject', { title: project.title })} onPress={onContinue} />
+      <Button
+        compact
+        label={t('continue')}
+        aria-label={t('continueProject', { title: project.title })}
+        onPress={onContinue}
+      />
     </View>
   );
 }

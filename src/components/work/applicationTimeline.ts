@@ -7,14 +7,23 @@ import { describeAutoApproval, describeStateDate } from './applicationText';
 
 const t = i18n.getFixedT(null, 'work');
 
-function createPastStep(title: string, date: string | null, status: TimelineStep['status'] = 'done'): TimelineStep {
+function createPastStep(
+  title: string,
+  date: string | null,
+  status: TimelineStep['status'] = 'done',
+): TimelineStep {
   return { title, subtitle: date === null ? undefined : formatDateTime(date), status };
 }
 
-function getPayoutStep({ payoutStatus, paidAt }: ApplicationSummary, hasPayoutAccount: boolean): TimelineStep {
+function getPayoutStep(
+  { payoutStatus, paidAt }: ApplicationSummary,
+  hasPayoutAccount: boolean,
+): TimelineStep {
   switch (payoutStatus) {
-    case null:
-      return { title: t('timeline.paid'), subtitle: t('timeline.payoutAhead'), status: 'upcoming' };
+    case null: {
+      const subtitle = t(hasPayoutAccount ? 'timeline.payoutAhead' : 'timeline.payoutNeedsAccount');
+      return { title: t('timeline.paid'), subtitle, status: 'upcoming' };
+    }
     case 'pending': {
       const subtitle = t(hasPayoutAccount ? 'timeline.payoutPending' : 'timeline.payoutNeedsAccount');
       return { title: t('badges.pending'), subtitle, status: 'current' };
@@ -44,9 +53,17 @@ export function getTimelineSteps(application: ApplicationSummary, hasPayoutAccou
         payout,
       ];
     case 'submitted':
-      return [submission, { title: t('badges.inReview'), subtitle: describeAutoApproval(application), status: 'current' }, payout];
+      return [
+        submission,
+        { title: t('badges.inReview'), subtitle: describeAutoApproval(application), status: 'current' },
+        payout,
+      ];
     case 'approved':
-      return [submission, createPastStep(t(isAutoApproved ? 'timeline.autoApproved' : 'states.approved'), reviewedAt), payout];
+      return [
+        submission,
+        createPastStep(t(isAutoApproved ? 'timeline.autoApproved' : 'states.approved'), reviewedAt),
+        payout,
+      ];
     case 'rejected':
       return [submission, createPastStep(t('states.rejected'), reviewedAt, 'failed')];
     case 'expired':

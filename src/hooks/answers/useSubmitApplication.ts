@@ -19,7 +19,9 @@ export function useSubmitApplication(): ApplicationSubmission {
   const storeApplication = useStoreApplication();
   const { mutate, isPending, isIdle, error } = useMutation({
     ...submitApplicationMutation(),
-    meta: { invalidates: ['getApplication', 'listApplications', 'getProject', 'searchProjects', 'getEarnings'] },
+    meta: {
+      invalidates: ['getApplication', 'listApplications', 'getProject', 'searchProjects', 'getEarnings'],
+    },
     onSuccess: storeApplication,
     onError: (failure, { path, body }) => {
       const problems = getRefusal(failure)?.problems ?? [];

@@ -1,4 +1,8 @@
-import type { ApplicationPage, ApplicationState, ApplicationSummary } from '@/services/api/generated/types.gen';
+import type {
+  ApplicationPage,
+  ApplicationState,
+  ApplicationSummary,
+} from '@/services/api/generated/types.gen';
 
 export type WorkRow =
   | { type: 'section'; key: string; state: ApplicationState; total: number }

@@ -28,13 +28,18 @@ export function useMyWork(): MyWork {
   useRefetchOnScreenFocus(query.refetch);
 
   // These selections are flat, so typing in the Task Runner above does not render My Work again.
-  const stored = useAnswerDrafts(({ applications }) => Object.values(applications).map(({ summary }) => summary));
+  const stored = useAnswerDrafts(({ applications }) =>
+    Object.values(applications).map(({ summary }) => summary),
+  );
   const answeredCounts = useAnswerDrafts(({ applications, answers }) =>
     Object.fromEntries(Object.keys(applications).map((id) => [id, countAnswered(answers[id] ?? NO_ANSWERS)])),
   );
   const readyIds = useAnswerDrafts(({ applications, answers }) =>
     Object.entries(applications)
-      .filter(([id, { tasks, hasSeenSummary }]) => hasSeenSummary && isSubmittable(tasks, answers[id] ?? NO_ANSWERS))
+      .filter(
+        ([id, { tasks, hasSeenSummary }]) =>
+          hasSeenSummary && isSubmittable(tasks, answers[id] ?? NO_ANSWERS),
+      )
       .map(([id]) => id),
   );
 

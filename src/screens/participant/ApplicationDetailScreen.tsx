@@ -24,7 +24,10 @@ import { useApplicationDetail } from '@/hooks/work/useApplicationDetail';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { Application } from '@/services/api/generated/types.gen';
 
-export function ApplicationDetailScreen({ route, navigation }: RootScreenProps<'ApplicationDetail'>): ReactElement {
+export function ApplicationDetailScreen({
+  route,
+  navigation,
+}: RootScreenProps<'ApplicationDetail'>): ReactElement {
   const { applicationId } = route.params;
   const { t } = useTranslation('work');
   const openDestination = useOpenDestination();
@@ -39,8 +42,12 @@ export function ApplicationDetailScreen({ route, navigation }: RootScreenProps<'
     if (state === 'inProgress') {
       return (
         <ActionFooter direction="row">
-          <Button variant="secondary" label={t('detail.withdraw')} onPress={withdrawal.open} />
-          <Button label={t('continue')} onPress={() => navigation.push('TaskRunner', { applicationId })} style={styles.wide} />
+          <Button variant="secondary" label={t('detail.withdraw')} onPress={withdrawal.openSheet} />
+          <Button
+            label={t('continue')}
+            onPress={() => navigation.push('TaskRunner', { applicationId })}
+            style={styles.wide}
+          />
         </ActionFooter>
       );
     }
@@ -98,7 +105,9 @@ export function ApplicationDetailScreen({ route, navigation }: RootScreenProps<'
       <QueryContent query={query} skeleton={<ApplicationSkeleton />}>
         {renderContent}
       </QueryContent>
-      {application && <WithdrawSheet rewardCents={application.project.rewardCents} {...withdrawal.sheetProps} />}
+      {application && (
+        <WithdrawSheet rewardCents={application.project.rewardCents} {...withdrawal.sheetProps} />
+      )}
     </ScreenLayout>
   );
 }

@@ -44,7 +44,9 @@ export function TaskRunnerScreen({ route, navigation }: RootScreenProps<'TaskRun
   function renderUnavailableState(): ReactElement {
     const state = query.data?.state;
     if (state !== undefined && state !== 'inProgress') {
-      return <ApplicationEndedState state={state} onOpenMyWork={() => openDestination({ screen: 'MyWork' })} />;
+      return (
+        <ApplicationEndedState state={state} onOpenMyWork={() => openDestination({ screen: 'MyWork' })} />
+      );
     }
     if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     return <TaskRunnerSkeleton />;
@@ -79,7 +81,7 @@ export function TaskRunnerScreen({ route, navigation }: RootScreenProps<'TaskRun
           isPending={isPending}
           error={error}
           onSubmit={() => submit(draft)}
-          onOpenProject={() => navigation.push('ProjectDetail', { projectId: draft.summary.projectId })}
+          onOpenProfile={() => openDestination({ screen: 'Profile' })}
         />
       }
       isLocked={isPending}

@@ -61,7 +61,12 @@ export function writeAnswer(
     kind: 'answer',
     applicationId,
     taskId,
-    answer: { ...answer, input: limitLength(input), value: limitLength(value), replacedInput: limitLength(replacedInput) },
+    answer: {
+      ...answer,
+      input: limitLength(input),
+      value: limitLength(value),
+      replacedInput: limitLength(replacedInput),
+    },
   });
 }
 

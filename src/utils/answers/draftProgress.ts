@@ -22,7 +22,11 @@ export function countAnswered(answers: DraftAnswers): number {
 }
 
 /** Returns the index of the task to resume at, or `tasks.length` for the summary. */
-export function findResumeIndex(tasks: readonly Task[], answers: DraftAnswers, hasSeenSummary: boolean): number {
+export function findResumeIndex(
+  tasks: readonly Task[],
+  answers: DraftAnswers,
+  hasSeenSummary: boolean,
+): number {
   const index = tasks.findIndex((task) => {
     // Once the summary was reached, an unanswered optional task was skipped on purpose.
     if (!hasSeenSummary && !isAnswered(answers[task.id])) return true;

@@ -34,7 +34,13 @@ export function NumberControl({ task, input, error, onChange, onNext }: TaskCont
       // The decimal pad of iOS has no minus key.
       trailing={
         allowsNegative && (
-          <IconButton variant="plain" tone="accent" icon={Diff} label={t('toggleSign')} onPress={toggleSign} />
+          <IconButton
+            variant="plain"
+            tone="accent"
+            icon={Diff}
+            label={t('toggleSign')}
+            onPress={toggleSign}
+          />
         )
       }
     />

@@ -16,7 +16,10 @@ import type { TaskControlProps } from './TaskControlProps';
 
 export function RatingControl({ task, input, error, onChange }: TaskControlProps): ReactElement {
   const palette = usePalette();
-  const selectedStyle = [styles.selected, { backgroundColor: palette.accentTint, borderColor: palette.accent }];
+  const selectedStyle = [
+    styles.selected,
+    { backgroundColor: palette.accentTint, borderColor: palette.accent },
+  ];
   const unselectedStyle = { backgroundColor: palette.surface, borderColor: palette.border };
 
   return (
@@ -50,6 +53,14 @@ export function RatingControl({ task, input, error, onChange }: TaskControlProps
 const styles = StyleSheet.create({
   ratings: { flexDirection: 'row', gap: spacing.sm },
   // Border and padding add up to the same in both states, so selection moves nothing.
-  rating: { flex: 1, alignItems: 'center', gap: spacing.xs, padding: 1, paddingVertical: 14, borderWidth: 1, borderRadius: radii.panel },
+  rating: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xs,
+    padding: 1,
+    paddingVertical: 14,
+    borderWidth: 1,
+    borderRadius: radii.panel,
+  },
   selected: { padding: 0, paddingVertical: 13, borderWidth: 2 },
 });
