@@ -23,7 +23,7 @@ export function EarningsTotals({ earnings }: EarningsTotalsProps): ReactElement 
   return (
     <Panel variant="highlight">
       <View style={styles.top}>
-        <View accessible style={styles.total}>
+        <View accessible role="group" aria-label={t('totals.approvedLabel', { total })} style={styles.total}>
           <AppText variant="overline" tone="muted">
             {t('totals.approved')}
           </AppText>

@@ -1,0 +1,77 @@
+import { focusManager } from '@tanstack/react-query';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { createTestDevice } from '../../../test/createTestDevice';
+import { renderApp } from '../../../test/renderApp';
+
+async function renderSettings({ permission = 'granted', pushEnabled = true } = {}) {
+  const api = new FakeApi();
+  const user = api.addUser({ pushEnabled });
+  const device = createTestDevice();
+  device.push.getPermission.mockResolvedValue(permission);
+  const app = await renderApp({ api, user, device, route: { screen: 'NotificationSettings' } });
+  return { api, user, app, push: device.push };
+}
+
+function findSwitch(name) {
+  return screen.findByRole('switch', { name });
+}
+
+test.each([
+  ['Push notifications', 'pushEnabled'],
+  ['Email for each new submission', 'submissionEmailEnabled'],
+])('saves "%s" as %s', async (label, field) => {
+  const { user } = await renderSettings();
+
+  await userEvent.press(await findSwitch(label));
+
+  expect(await findSwitch(label)).not.toBeChecked();
+  expect(user[field]).toBe(false);
+});
+
+test('restores the switch and says why when saving fails', async () => {
+  const { api } = await renderSettings();
+  api.network.failNextRequest('updateProfile', 'timeout');
+
+  await userEvent.press(await findSwitch('Push notifications'));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/^This is taking too long/);
+  expect(await findSwitch('Push notifications')).toBeChecked();
+});
+
+test('asks for permission when push is turned on', async () => {
+  const { push } = await renderSettings({ permission: 'undetermined', pushEnabled: false });
+
+  await userEvent.press(await findSwitch('Push notifications'));
+
+  expect(push.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+test("links to the system's settings when permission is denied", async () => {
+  const { push } = await renderSettings({ permission: 'denied' });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Open system settings' }));
+
+  expect(push.openSystemSettings).toHaveBeenCalledTimes(1);
+});
+
+test("removes the warning after permission is granted in the system's settings", async () => {
+  const { push } = await renderSettings({ permission: 'denied' });
+  await screen.findByText('Blocked on this phone');
+
+  act(() => focusManager.setFocused(false));
+  push.getPermission.mockResolvedValue('granted');
+  act(() => focusManager.setFocused(true));
+
+  await waitFor(() => expect(screen.queryByText('Blocked on this phone')).not.toBeOnTheScreen());
+});
+
+test('disables the switches offline', async () => {
+  const { app } = await renderSettings();
+
+  app.setOnline(false);
+
+  expect(await findSwitch('Push notifications')).toBeDisabled();
+  expect(await findSwitch('Email for each new submission')).toBeDisabled();
+});
