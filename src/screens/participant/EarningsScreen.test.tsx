@@ -5,6 +5,8 @@ import { openURL } from 'expo-linking';
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
 
+jest.mock('expo-linking');
+
 const RETRY_BUTTON = { name: 'Retry the payout for How you get to work' };
 
 function createParticipant(payoutStatus) {
