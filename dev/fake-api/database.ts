@@ -42,7 +42,6 @@ export interface PaymentSettings {
 
 /** Every list is in insertion order. Handlers and tests change the records in place. */
 export interface FakeDatabase {
-  lastId: number;
   pageSize: number;
   payments: PaymentSettings;
   users: User[];
@@ -58,7 +57,6 @@ export interface FakeDatabase {
 
 export function createDatabase(): FakeDatabase {
   return {
-    lastId: 0,
     pageSize: 20,
     payments: {
       chargeOutcome: 'succeeded',
@@ -79,10 +77,13 @@ export function createDatabase(): FakeDatabase {
   };
 }
 
+// Shared by all instances: with equal user ids, one test's stored query cache would reach the next test.
+let lastId = 0;
+
 /** Returns a sequential UUID, so that the sample data has the same ids after a reload. */
-export function createId(database: FakeDatabase): string {
-  database.lastId += 1;
-  return `00000000-0000-4000-8000-${String(database.lastId).padStart(12, '0')}`;
+export function createId(): string {
+  lastId += 1;
+  return `00000000-0000-4000-8000-${String(lastId).padStart(12, '0')}`;
 }
 
 export function getTimestamp(offsetMs = 0): string {

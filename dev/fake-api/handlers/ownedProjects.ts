@@ -46,7 +46,7 @@ export const ownedProjectHandlers = {
 
   replaceDraft(context) {
     const project = getDraftRecord(context);
-    Object.assign(project, parseDraft(context.database, context.body), {
+    Object.assign(project, parseDraft(context.body), {
       revision: project.revision + 1,
       paymentStatus: 'none',
       updatedAt: getTimestamp(),

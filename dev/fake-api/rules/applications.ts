@@ -17,7 +17,7 @@ export function createApplication(
   project: ProjectRecord,
   participant: User,
 ): ApplicationRecord {
-  const id = createId(database);
+  const id = createId();
   const conditionFields = project.conditions.map(({ field }) => field);
   const application: ApplicationRecord = {
     id,

@@ -24,7 +24,7 @@ export function createNotification(database: FakeDatabase, event: NotificationEv
   const { title, rewardCents } = getById(database.projects, projectId);
   const notification = {
     ...describeNotification({ type, projectTitle: title, amountCents: event.amountCents ?? rewardCents }),
-    id: createId(database),
+    id: createId(),
     type,
     userId,
     projectId,

@@ -8,7 +8,7 @@ import { notifyParticipant } from './notifications';
 export function createPayout(database: FakeDatabase, application: ApplicationRecord): Payout {
   const { title, rewardCents } = getById(database.projects, application.projectId);
   const payout: Payout = {
-    id: createId(database),
+    id: createId(),
     applicationId: application.id,
     participantId: application.participantId,
     projectTitle: title,

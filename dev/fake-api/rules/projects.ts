@@ -14,25 +14,25 @@ import { createNotification } from './notifications';
 
 type DraftFields = Pick<ProjectRecord, keyof ProjectDraftInput>;
 
-function createTask(database: FakeDatabase, draft: TaskDraftInput, order: number): Task {
-  const task = normalizeTask({ options: [], min: null, max: null, ...draft, id: createId(database), order });
+function createTask(draft: TaskDraftInput, order: number): Task {
+  const task = normalizeTask({ options: [], min: null, max: null, ...draft, id: createId(), order });
   assertTaskIsAnswerable(task, order);
   return task;
 }
 
-export function parseDraft(database: FakeDatabase, draft: ProjectDraftInput): DraftFields {
+export function parseDraft(draft: ProjectDraftInput): DraftFields {
   return {
     ...draft,
     consentText: draft.consentText ?? null,
     conditions: parseConditions(draft.conditions),
-    tasks: draft.tasks.map((task, order) => createTask(database, task, order)),
+    tasks: draft.tasks.map(createTask),
   };
 }
 
 export function createDraft(database: FakeDatabase, provider: User, draft: ProjectDraftInput): ProjectRecord {
   const project: ProjectRecord = {
-    ...parseDraft(database, draft),
-    id: createId(database),
+    ...parseDraft(draft),
+    id: createId(),
     providerId: provider.id,
     revision: 1,
     state: 'draft',

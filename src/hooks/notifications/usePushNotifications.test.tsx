@@ -83,19 +83,27 @@ test('marks a tapped push message as read', async () => {
   await waitFor(() => expect(notification.isRead).toBe(true));
 });
 
-test.each(['participant', 'provider'])('opens the subject of the push message that launched the app as a %s', async (role) => {
-  const { api, user, device } = createSetup('granted');
-  const project = api.addProject({ provider: user });
-  const notification = api.addNotification({ user, type: 'projectClosed', project });
-  device.push.subscribeToOpened.mockImplementationOnce((listener) => {
-    listener(notification);
-    return () => undefined;
-  });
+test.each(['participant', 'provider'])(
+  'opens the subject of the push message that launched the app as a %s',
+  async (role) => {
+    const { api, user, device } = createSetup('granted');
+    const project = api.addProject({ provider: user });
+    const notification = api.addNotification({ user, type: 'projectClosed', project });
+    device.push.subscribeToOpened.mockImplementationOnce((listener) => {
+      listener(notification);
+      return () => undefined;
+    });
 
-  const app = await renderApp({ api, user, device, role });
+    const app = await renderApp({ api, user, device, role });
 
-  await waitFor(() => expect(app.getCurrentRoute()).toMatchObject({ name: 'OwnedProject', params: { projectId: project.id } }));
-});
+    await waitFor(() =>
+      expect(app.getCurrentRoute()).toMatchObject({
+        name: 'OwnedProject',
+        params: { projectId: project.id },
+      }),
+    );
+  },
+);
 
 test('opens the list for a push message of an unknown type', async () => {
   const setup = createSetup('granted');

@@ -105,7 +105,9 @@ describe('payout account', () => {
 
     await userEvent.press(await screen.findByRole('button', { name: 'Set up payouts' }));
 
-    expect(await screen.findByRole('alert')).toHaveTextContent('We couldn’t open your browser. Please try again.');
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'We couldn’t open your browser. Please try again.',
+    );
   });
 
   test('disables set-up offline and says why', async () => {

@@ -37,7 +37,11 @@ test.each([
   ['payoutAccountNeeded', 'Earnings'],
 ])('%s opens %s from the provider role', async (type, expectedScreen) => {
   const { api, user } = createAccount();
-  api.addNotification({ user, type, application: api.addApplication({ participant: user, state: 'approved' }) });
+  api.addNotification({
+    user,
+    type,
+    application: api.addApplication({ participant: user, state: 'approved' }),
+  });
   const app = await renderNotifications(api, user, 'provider');
 
   await pressUnreadNotification();
