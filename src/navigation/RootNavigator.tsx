@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { UiProvider } from '@/components/ui/UiProvider';
 import { useCurrentUser, useCurrentUserSync } from '@/hooks/session/useCurrentUser';
+import { AttributeSetupScreen } from '@/screens/auth/AttributeSetupScreen';
 import { RoleSetupScreen } from '@/screens/auth/RoleSetupScreen';
 import { selectUserId, useSessionStore } from '@/stores/useSessionStore';
 import { hasValidCodeRequest } from '@/stores/useSignInStore';
@@ -54,6 +55,7 @@ function AccountNavigator({ colorScheme }: RootNavigatorProps): ReactElement {
       <StackContainer key="roleSetup" colorScheme={colorScheme}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="RoleSetup" component={RoleSetupScreen} />
+          <Stack.Screen name="AttributeSetup" component={AttributeSetupScreen} />
         </Stack.Navigator>
       </StackContainer>
     );

@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { Task } from '@/services/api/generated/types.gen';
+import type { Task, User } from '@/services/api/generated/types.gen';
 
 export type ParticipantTabParamList = {
   Explore: undefined;
@@ -40,6 +40,7 @@ export type RootStackParamList = DetailParamList & {
   EmailEntry: undefined;
   CodeEntry: undefined;
   RoleSetup: undefined;
+  AttributeSetup: Pick<User, 'roles' | 'displayName'>;
   ParticipantTabs: NavigatorScreenParams<ParticipantTabParamList> | undefined;
   ProviderTabs: NavigatorScreenParams<ProviderTabParamList> | undefined;
 };

@@ -2,6 +2,8 @@ import type { User } from '@/services/api/generated/types.gen';
 import { deleteStoredCache } from '@/services/api/queryPersistence';
 import type { TokenStorage } from '@/services/device/deviceServices';
 
+import { clearAnswerDrafts } from './answerDrafts';
+import { clearEditorDrafts } from './editorDrafts';
 import { resetExploreStore } from './useExploreStore';
 import { usePreferencesStore } from './usePreferencesStore';
 import { type SessionEndReason, useSessionStore } from './useSessionStore';
@@ -22,10 +24,15 @@ export async function startSession(tokenStorage: TokenStorage, token: string, us
   useSignInStore.setState({ codeRequest: null });
 }
 
-/** Leaves answer drafts in place, so that they sync when the same account signs in again. */
+/** Leaves the account's drafts in place, so that work continues when the same account signs in again. */
 export async function endSession(tokenStorage: TokenStorage, endReason: SessionEndReason): Promise<void> {
   useSessionStore.setState({ token: null, user: null, endReason });
   usePreferencesStore.setState({ activeRole: null });
   resetExploreStore();
   await Promise.all([tokenStorage.deleteToken(), deleteStoredCache()]);
+}
+
+/** For sign-out and account deletion. An expired session keeps this data. */
+export async function clearAccountData(userId: string): Promise<void> {
+  await Promise.all([clearAnswerDrafts(userId), clearEditorDrafts(userId)]);
 }

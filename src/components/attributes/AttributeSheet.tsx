@@ -15,8 +15,6 @@ export interface AttributeSheetProps extends SaveState {
   attributes: ProfileAttributes;
   onSave: (changes: Partial<ProfileAttributes>) => void;
   onClose: () => void;
-  /** False before the profile is first saved, when no change is recorded. */
-  showChangeNotice?: boolean;
 }
 
 export function AttributeSheet({ name, onClose, ...formProps }: AttributeSheetProps): ReactElement {
@@ -38,15 +36,9 @@ interface AttributeFormProps extends Omit<AttributeSheetProps, 'onClose'> {
   name: AttributeName;
 }
 
-function AttributeForm({
-  name,
-  attributes,
-  onSave,
-  showChangeNotice = true,
-  ...saveState
-}: AttributeFormProps): ReactElement {
+function AttributeForm({ name, attributes, onSave, ...saveState }: AttributeFormProps): ReactElement {
   const { t } = useTranslation('profile');
-  const isChange = showChangeNotice && formatAttribute(attributes, name) !== undefined;
+  const isChange = formatAttribute(attributes, name) !== undefined;
   const formProps = { ...saveState, caption: isChange ? t('attributes.changeNotice') : undefined };
   const { birthYear, country, gender, languages } = attributes;
 

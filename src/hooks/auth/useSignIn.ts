@@ -1,0 +1,17 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useDeviceServices } from '@/hooks/device/useDeviceServices';
+import { signIn } from '@/services/api/generated/sdk.gen';
+import type { SignInInput } from '@/services/api/generated/types.gen';
+import { startSession } from '@/stores/sessionLifecycle';
+
+export function useSignIn(): UseMutationResult<void, Error, SignInInput> {
+  const { tokenStorage } = useDeviceServices();
+
+  return useMutation({
+    mutationFn: async (body) => {
+      const { data: session } = await signIn({ body, throwOnError: true });
+      await startSession(tokenStorage, session.token, session.user);
+    },
+  });
+}
