@@ -18,6 +18,6 @@ export function describeTask(task: EditorTask): string[] {
   return [
     hasOptions(task.type) ? i18n.t('editor:tasks.optionCount', { count: task.options.length }) : undefined,
     limitKind && range && i18n.t(`editor:tasks.limits.${limitKind}`, { range }),
-    i18n.t(task.required ? 'editor:tasks.required' : 'editor:tasks.optional'),
+    i18n.t(task.required ? 'tasks:required' : 'tasks:optional'),
   ].filter((part) => part !== undefined);
 }

@@ -8,10 +8,7 @@ import {
   zTaskDraftInput,
 } from '@/services/api/generated/zod.gen';
 
-export interface Bounds {
-  min: number;
-  max: number;
-}
+export type Bounds = Record<'min' | 'max', number>;
 
 /** Returns the bounds of a number's value, a string's length or an array's item count. */
 function getBounds(schema: z.ZodType): Bounds {

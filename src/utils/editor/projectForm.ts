@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { i18n } from '@/i18n/i18n';
 import type { OwnedProject, ProjectDraftInput } from '@/services/api/generated/types.gen';
 import { zProjectDraftInput, zTask } from '@/services/api/generated/zod.gen';
-import { toCalendarDate } from '@/utils/formatDate';
+import { countDaysUntil, toCalendarDate } from '@/utils/formatDate';
 import { formatCentsInput } from '@/utils/formatNumber';
 
 import { conditionFormSchema } from './conditionForm';
@@ -21,8 +21,8 @@ export const projectFormSchema = z.object({
   description: createTextSchema(editorLimits.description),
   category: zProjectDraftInput.shape.category,
   reward: rewardSchema,
-  slots: createIntegerSchema(editorLimits.slots),
   estMinutes: createIntegerSchema(editorLimits.estMinutes),
+  slots: createIntegerSchema(editorLimits.slots),
   deadline: z.iso.date(i18n.t('editor:errors.noDeadline')),
   consentText: createTextSchema(editorLimits.consentText),
   conditions: z.array(conditionFormSchema),
@@ -68,4 +68,17 @@ export function toProjectFormValues(project: OwnedProject): ProjectFormValues {
 export function toProjectDraft(output: ProjectFormOutput, timeZone: string): ProjectDraftInput {
   const { reward, consentText, ...fields } = output;
   return { ...fields, rewardCents: reward, timeZone, consentText: consentText === '' ? null : consentText };
+}
+
+export interface FieldProblem {
+  path: keyof ProjectFormValues;
+  message: string;
+}
+
+/** Checks what a draft may lack and a published project may not. */
+export function findPublishProblem({ deadline, tasks }: ProjectFormOutput): FieldProblem | undefined {
+  if (countDaysUntil(deadline) < 0)
+    return { path: 'deadline', message: i18n.t('editor:errors.pastDeadline') };
+  if (tasks.length === 0) return { path: 'tasks', message: i18n.t('editor:errors.noTasks') };
+  return undefined;
 }

@@ -1,0 +1,26 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/ui/Notice';
+import type { PaymentOutcome } from '@/utils/editor/paymentOutcome';
+
+interface PaymentNoticeProps {
+  outcome: PaymentOutcome;
+  onView?: () => void;
+}
+
+const TONES = { actionRequired: 'warning', pending: 'info', declined: 'danger', unknown: 'warning' } as const;
+
+export function PaymentNotice({ outcome, onView }: PaymentNoticeProps): ReactElement {
+  const { t } = useTranslation('editor');
+  return (
+    <Notice
+      tone={TONES[outcome]}
+      icon={outcome === 'pending' ? Clock : undefined}
+      title={t(`funding.outcomes.${outcome}.title`)}
+      message={t(`funding.outcomes.${outcome}.message`)}
+      action={onView && { label: t('funding.view'), onPress: onView }}
+    />
+  );
+}

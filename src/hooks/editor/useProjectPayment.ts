@@ -1,0 +1,56 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
+
+import { i18n } from '@/i18n/i18n';
+import { getRefusal } from '@/services/api/apiErrors';
+import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { publishProject } from '@/services/api/generated/sdk.gen';
+import type { OwnedProject } from '@/services/api/generated/types.gen';
+import { getPaymentOutcome, hasOpenCharge, type PaymentOutcome } from '@/utils/editor/paymentOutcome';
+
+interface ProjectPayment {
+  outcome: PaymentOutcome | undefined;
+  /** A failure that is not the payment's own, such as a draft that changed on another phone. */
+  errorMessage: string | undefined;
+  isPaying: boolean;
+  pay: () => void;
+  forgetAttempt: () => void;
+}
+
+/** Pays for the revision on screen. Paying again is safe: the server reuses that revision's open charge. */
+export function useProjectPayment(project: OwnedProject): ProjectPayment {
+  const queryClient = useQueryClient();
+  const path = { id: project.id };
+  const checkout = useMutation({ mutationFn: (url: string) => openURL(url) });
+  const payment = useMutation({
+    mutationFn: async () => (await publishProject({ path, body: { revision: project.revision } })).data,
+    onMutate: () => checkout.reset(),
+    onSuccess: (result) => {
+      queryClient.setQueryData(getOwnedProjectOptions({ path }).queryKey, result);
+      if (result.paymentUrl !== null) checkout.mutate(result.paymentUrl);
+    },
+    meta: { invalidates: ['getOwnedProject'] },
+  });
+
+  const refusal = getRefusal(payment.error);
+  const refusalMessage = refusal?.code === 'PAYMENT_DECLINED' ? undefined : refusal?.message;
+  const hasNoReply = payment.isError && !refusal;
+
+  function getOutcome(): PaymentOutcome | undefined {
+    if (refusal?.code === 'PAYMENT_DECLINED') return 'declined';
+    const storedOutcome = getPaymentOutcome(project);
+    // After a lost reply, a stored decline can belong to an earlier attempt.
+    return hasNoReply && !hasOpenCharge(project) ? 'unknown' : storedOutcome;
+  }
+
+  return {
+    outcome: getOutcome(),
+    errorMessage: checkout.isError ? i18n.t('editor:funding.browserFailed') : refusalMessage,
+    isPaying: payment.isPending,
+    pay: () => payment.mutate(),
+    forgetAttempt: () => {
+      payment.reset();
+      checkout.reset();
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FundingSummary } from '@/components/editor/FundingSummary';
+import { PaymentNotice } from '@/components/editor/PaymentNotice';
+import { ActionGroup } from '@/components/ui/ActionGroup';
+import { Button } from '@/components/ui/Button';
+import { IconText } from '@/components/ui/IconText';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useProjectPayment } from '@/hooks/editor/useProjectPayment';
+import type { OwnedProject } from '@/services/api/generated/types.gen';
+import { formatCents } from '@/utils/formatNumber';
+
+interface FundingSheetProps {
+  project: OwnedProject;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function FundingSheet({ project, visible, onClose }: FundingSheetProps): ReactElement {
+  const { t } = useTranslation(['editor', 'common']);
+  const isOnline = useIsOnline();
+  const { outcome, errorMessage, isPaying, pay, forgetAttempt } = useProjectPayment(project);
+  const amount = formatCents(project.quote.totalCents);
+
+  function closeSheet(): void {
+    if (isPaying) return;
+    forgetAttempt();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      onClose={closeSheet}
+      title={t('funding.title')}
+      subtitle={project.title}
+      footer={
+        <ActionGroup error={errorMessage} disabledReason={isOnline ? undefined : t('common:needsConnection')}>
+          <Button
+            label={t(outcome ? `funding.outcomes.${outcome}.action` : 'funding.pay', { amount })}
+            busy={isPaying}
+            disabled={!isOnline}
+            onPress={pay}
+          />
+        </ActionGroup>
+      }
+    >
+      {outcome && <PaymentNotice outcome={outcome} />}
+      <FundingSummary quote={project.quote} />
+      {!outcome && <Notice tone="success" icon={Undo2} message={t('funding.refundPromise')} />}
+      <IconText icon={Lock} text={t('funding.frozen')} />
+    </Sheet>
+  );
+}

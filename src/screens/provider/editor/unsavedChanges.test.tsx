@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+
+import { clearEditorDrafts } from '@/stores/editorDrafts';
+
+import {
+  fillDetails,
+  pressButton,
+  renderEditor,
+  saveDraft,
+  showSection,
+  typeInto,
+  waitForRoute,
+} from '../../../../test/editorActions';
+import { renderApp } from '../../../../test/renderApp';
+
+describe('after a restart', () => {
+  test('restores a new project', async () => {
+    const { reopenAfterRestart } = await renderEditor();
+    typeInto('Reward (USD)', '0.2');
+
+    await reopenAfterRestart();
+
+    expect(await screen.findByLabelText('Reward (USD)')).toHaveDisplayValue('0.2');
+    expect(screen.getByText('We kept your unsaved changes from last time.')).toBeOnTheScreen();
+  });
+
+  test('restores changes to a saved draft', async () => {
+    const { reopenAfterRestart } = await renderEditor({ title: 'Caffeine and focus' });
+    typeInto('Title', 'Tea and focus');
+
+    await reopenAfterRestart();
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Tea and focus');
+  });
+
+  test('restores a new project without a connection', async () => {
+    const { app, reopenAfterRestart } = await renderEditor();
+    app.setOnline(false);
+    typeInto('Title', 'Written in a tunnel');
+
+    await reopenAfterRestart();
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Written in a tunnel');
+  });
+
+  test('reopens a half-written task', async () => {
+    const { reopenAfterRestart } = await renderEditor();
+    showSection('Tasks');
+    await pressButton('Add task: Rating');
+    typeInto('Prompt', 'How focused');
+
+    await reopenAfterRestart();
+
+    expect(await screen.findByLabelText('Prompt')).toHaveDisplayValue('How focused');
+  });
+
+  test('starts an empty project once the last one was saved', async () => {
+    const { reopenAfterRestart } = await renderEditor();
+    fillDetails();
+    await saveDraft();
+    typeInto('Title', 'Changed after saving');
+
+    await reopenAfterRestart();
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+
+  test('goes back to the saved draft when restored changes are discarded', async () => {
+    const { reopenAfterRestart } = await renderEditor({ title: 'Caffeine and focus' });
+    typeInto('Title', 'Tea and focus');
+    await reopenAfterRestart();
+
+    await pressButton('Discard them');
+    await pressButton('Discard');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Caffeine and focus');
+  });
+
+  test('restores nothing once the account’s drafts are cleared', async () => {
+    const { provider, reopenAfterRestart } = await renderEditor();
+    typeInto('Title', 'Confidential study');
+
+    await clearEditorDrafts(provider.id);
+    await reopenAfterRestart();
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+});
+
+test('hides unsaved changes from another account on the phone', async () => {
+  const { api } = await renderEditor();
+  typeInto('Title', 'Confidential study');
+  screen.unmount();
+
+  await renderApp({ api, user: api.addProvider(), route: { screen: 'ProjectEditor' } });
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+});
+
+describe('leaving', () => {
+  test('closes at once when nothing changed', async () => {
+    const { app } = await renderEditor({ conditions: [{ field: 'age', operator: 'gte', value: ['21'] }] });
+    showSection('Audience');
+    showSection('Tasks');
+
+    await pressButton('Close');
+
+    expect(app.getCurrentRoute().name).toBe('Projects');
+  });
+
+  test('asks first when there are unsaved changes', async () => {
+    const { app } = await renderEditor();
+    typeInto('Title', 'Caffeine');
+
+    await pressButton('Close');
+
+    expect(await screen.findByText('Save your changes?')).toBeOnTheScreen();
+    expect(app.getCurrentRoute().name).toBe('ProjectEditor');
+  });
+
+  test.each([
+    ['Finish later', 'Caffeine'],
+    ['Discard changes', ''],
+  ])('"%s" leaves the title %j for the next visit', async (choice, expectedTitle) => {
+    const { app } = await renderEditor();
+    typeInto('Title', 'Caffeine');
+    await pressButton('Close');
+
+    await pressButton(choice);
+    await waitForRoute(app, 'Projects');
+    app.openRoute({ screen: 'ProjectEditor' });
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue(expectedTitle);
+  });
+
+  test('stays on the first error when "Save and close" cannot save', async () => {
+    await renderEditor();
+    fillDetails({ reward: '0.20' });
+    await pressButton('Close');
+
+    await pressButton('Save and close');
+
+    expect(await screen.findByText('The minimum reward is $0.50.')).toBeOnTheScreen();
+  });
+});
