@@ -77,7 +77,7 @@ export function createDatabase(): FakeDatabase {
   };
 }
 
-// Shared by all instances: with equal user ids, one test's stored query cache would reach the next test.
+// Shared by all instances: with equal user ids, one test's stored query cache could reach the next test.
 let lastId = 0;
 
 /** Returns a sequential UUID, so that the sample data has the same ids after a reload. */

@@ -29,12 +29,12 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
   const { t } = useTranslation('notifications');
   const isOnline = useIsOnline();
   const showToast = useToast();
-  const { query, items = [] } = useNotificationList();
+  const { query, items } = useNotificationList();
   const { unreadNotificationCount } = useBadgeCounts();
   const openNotification = useOpenNotification();
   const markRead = useMarkNotificationsRead();
   // The count covers pages that are not loaded, and the list can be newer than the count.
-  const hasUnread = unreadNotificationCount > 0 || items.some(({ isRead }) => !isRead);
+  const hasUnread = unreadNotificationCount > 0 || Boolean(items?.some(({ isRead }) => !isRead));
 
   function markAllRead(): void {
     markRead.mutate(
@@ -83,10 +83,10 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
         layout="grouped"
         query={query}
         items={items}
-        header={items.length > 0 && listHeader}
+        header={Boolean(items?.length) && listHeader}
         keyExtractor={(notification) => notification.id}
         renderItem={({ item, index }) => (
-          <ListGroupRow isFirst={index === 0} isLast={index === items.length - 1}>
+          <ListGroupRow isFirst={index === 0} isLast={item === items?.at(-1)}>
             <NotificationRow notification={item} onPress={() => openNotification(item)} />
           </ListGroupRow>
         )}
