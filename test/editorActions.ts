@@ -1,11 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../dev/fake-api/FakeApi';
+import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 export function typeInto(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);

@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api/FakeApi';
-import { pressButton, renderEditor, saveDraft, showSection, typeInto } from '../../../../test/editorActions';
+import { renderEditor, saveDraft, showSection, typeInto } from '../../../../test/editorActions';
+import { pressButton } from '../../../../test/pressButton';
 
 const AT_LEAST_40 = { field: 'age', operator: 'gte', value: ['40'] };
 const AT_MOST_30 = { field: 'age', operator: 'lte', value: ['30'] };

@@ -4,12 +4,12 @@ import { openURL } from 'expo-linking';
 import { parseDeepLink } from '@/navigation/parseDeepLink';
 
 import {
-  pressButton,
   renderEditor,
   showSection,
   typeInto,
   waitForRoute,
 } from '../../../../test/editorActions';
+import { pressButton } from '../../../../test/pressButton';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 

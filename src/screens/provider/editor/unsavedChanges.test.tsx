@@ -4,13 +4,13 @@ import { clearEditorDrafts } from '@/stores/editorDrafts';
 
 import {
   fillDetails,
-  pressButton,
   renderEditor,
   saveDraft,
   showSection,
   typeInto,
   waitForRoute,
 } from '../../../../test/editorActions';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 
 describe('after a restart', () => {
