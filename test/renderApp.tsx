@@ -36,7 +36,7 @@ async function clearMemory() {
  */
 export async function renderApp({ api, user, role, route, isOnline = true, device = createTestDevice() }) {
   device.setOnline(isOnline);
-  if (user) await startSession(device.tokenStorage, api.createSession(user), user);
+  if (user) await startSession(device.tokenStorage, api.createSession(user), { ...user });
   if (role) usePreferencesStore.setState({ activeRole: role });
 
   function httpAdapter(config) {

@@ -42,8 +42,12 @@ function callHandler<Id extends FakeOperationId>(operationId: Id, context: Handl
 /** Returns the response body, or throws a RefusalError. */
 export function handleRequest(database: FakeDatabase, request: FakeRequest, token: string): unknown {
   assertBodyIsValid(request);
+  const { path, query, body } = request;
+  // Babel compiles an object spread to Object.assign, which would run the `user` getter at once.
   const context = {
-    ...request,
+    path,
+    query,
+    body,
     database,
     token,
     get user() {

@@ -12,13 +12,13 @@ const CACHE_FORMAT_VERSION = 1;
 // An AsyncStorage entry on Android holds about 2 MB, and a character takes up to 3 bytes.
 const MAX_CACHE_LENGTH = 600_000;
 
-/** Serializes the most recently updated queries that fit in `maxLength` characters. */
-export function serializeCache(cache: PersistedClient, maxLength = MAX_CACHE_LENGTH): string {
+/** Serializes the most recently updated queries that fit in `MAX_CACHE_LENGTH` characters. */
+function serializeCache(cache: PersistedClient): string {
   const newestFirst = [...cache.clientState.queries].sort(
     (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
   );
   const queries: typeof newestFirst = [];
-  let remainingLength = maxLength;
+  let remainingLength = MAX_CACHE_LENGTH;
 
   for (const query of newestFirst) {
     // The error of a failed refetch holds the request, with its bearer token.
@@ -49,7 +49,7 @@ export function createPersistOptions(
         removeItem: deleteStoredCache,
       },
       key: CACHE_KEY,
-      serialize: (cache) => serializeCache(cache),
+      serialize: serializeCache,
     }),
     // A cache that another account wrote has a different buster, so it is discarded unread.
     buster: `${CACHE_FORMAT_VERSION}:${userId ?? 'signedOut'}`,

@@ -29,6 +29,14 @@ function toPushPermission(status: Notifications.NotificationPermissionsStatus): 
   return status.canAskAgain ? 'undetermined' : 'denied';
 }
 
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('pushChannelName'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+}
+
 export const expoPushService: PushService = {
   async getPermission() {
     if (!hasProjectId()) return 'unavailable';
@@ -38,16 +46,13 @@ export const expoPushService: PushService = {
   async requestPermission() {
     if (!hasProjectId()) return 'unavailable';
     // Android 13 shows the permission prompt only after a channel exists.
-    if (Platform.OS === 'android') {
-      await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-        name: i18n.t('pushChannelName'),
-        importance: Notifications.AndroidImportance.DEFAULT,
-      });
-    }
+    await createAndroidChannel();
     return toPushPermission(await Notifications.requestPermissionsAsync());
   },
 
   async getToken() {
+    // Android 12 and older grant the permission without a request.
+    await createAndroidChannel();
     const { data } = await Notifications.getExpoPushTokenAsync();
     return data;
   },

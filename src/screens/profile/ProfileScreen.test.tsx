@@ -1,0 +1,189 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { getApplication } from '@/services/api/generated/sdk.gen';
+import { editAnswer, receiveApplication } from '@/stores/answerDrafts';
+
+import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { pressButton } from '../../../test/pressButton';
+import { renderApp } from '../../../test/renderApp';
+
+async function openProfile(userFields) {
+  const api = new FakeApi();
+  const user = api.addUser(userFields);
+  const app = await renderApp({ api, user, route: { screen: 'Profile' } });
+  return { api, user, app };
+}
+
+describe('attributes', () => {
+  test('counts the filled attributes', async () => {
+    await openProfile({ gender: null });
+
+    expect(screen.getByText('3 of 4 complete')).toBeOnTheScreen();
+  });
+
+  test('saves a country found by search', async () => {
+    const { user } = await openProfile({ country: 'US' });
+
+    await pressButton('Country, United States');
+    fireEvent.changeText(await screen.findByLabelText('Search countries'), 'fran');
+    await userEvent.press(await screen.findByRole('radio', { name: 'France' }));
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Country, France' })).toBeOnTheScreen();
+    expect(user.country).toBe('FR');
+  });
+
+  test('adds a language to those already saved', async () => {
+    await openProfile({ languages: ['en'] });
+
+    await pressButton('Languages, English');
+    fireEvent.changeText(await screen.findByLabelText('Search languages'), 'spanish');
+    await userEvent.press(await screen.findByRole('checkbox', { name: 'Spanish' }));
+    await pressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'Languages, English, Spanish' })).toBeOnTheScreen();
+  });
+
+  test('removes an attribute', async () => {
+    await openProfile({ gender: 'female' });
+
+    await pressButton('Gender, Female');
+    await pressButton('Remove');
+
+    expect(await screen.findByRole('button', { name: 'Gender, Add' })).toBeOnTheScreen();
+  });
+
+  test('says that providers see a recent change', async () => {
+    await openProfile({ birthYear: 1994 });
+
+    await pressButton('Birth year, 1994');
+
+    expect(await screen.findByText(/Providers see if you changed this in the 7 days/)).toBeOnTheScreen();
+  });
+
+  test('keeps the typed year when saving fails', async () => {
+    const { api } = await openProfile({ birthYear: 1994 });
+    api.network.failNextRequest('updateProfile', 'unreachable');
+
+    await pressButton('Birth year, 1994');
+    fireEvent.changeText(await screen.findByLabelText('Birth year'), '1990');
+    await pressButton('Save');
+
+    expect(await screen.findByText(/We can’t reach Tuppence/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Birth year')).toHaveDisplayValue('1990');
+  });
+
+  test('disables Save while offline', async () => {
+    const { app } = await openProfile({ birthYear: 1994 });
+    app.setOnline(false);
+
+    await pressButton('Birth year, 1994');
+
+    expect(await screen.findByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+});
+
+test('saves a new name', async () => {
+  await openProfile();
+
+  await pressButton('Edit name');
+  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Maya Adeyemi');
+  await pressButton('Save');
+
+  expect(await screen.findByText('Maya Adeyemi')).toBeOnTheScreen();
+});
+
+test('keeps the chosen appearance after a restart', async () => {
+  const { app } = await openProfile();
+  await pressButton(/Appearance/);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  app.device.setColorScheme.mockClear();
+
+  await app.restartApp();
+
+  expect(app.device.setColorScheme).toHaveBeenLastCalledWith('dark');
+});
+
+describe('role switch', () => {
+  test('shows the other role’s tabs and stays on Profile', async () => {
+    const { app } = await openProfile({ roles: ['participant', 'provider'] });
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Provider' }));
+
+    expect(await screen.findByRole('tab', { name: 'Projects' })).toBeOnTheScreen();
+    expect(app.getCurrentRoute().name).toBe('Profile');
+  });
+
+  test('adds a role that the account lacks', async () => {
+    const { user } = await openProfile({ roles: ['participant'] });
+
+    await userEvent.press(screen.getByRole('radio', { name: 'Provider' }));
+
+    await waitFor(() => expect(user.roles).toEqual(['participant', 'provider']));
+  });
+
+  test('is remembered after a restart', async () => {
+    const { app } = await openProfile({ roles: ['participant', 'provider'] });
+    await userEvent.press(screen.getByRole('radio', { name: 'Provider' }));
+
+    await app.restartApp();
+
+    expect(app.getCurrentRoute().name).toBe('Projects');
+  });
+});
+
+describe('sign-out', () => {
+  async function signOut(confirmLabel) {
+    await pressButton('Sign out');
+    await screen.findByRole('button', { name: 'Stay signed in' });
+    await userEvent.press(screen.getAllByRole('button', { name: confirmLabel }).at(-1));
+    await screen.findByRole('button', { name: 'Continue with email' });
+  }
+
+  async function openProfileWithUnsyncedAnswer() {
+    const { api, user } = await openProfile();
+    const { id } = api.addApplication({ participant: user, project: api.addProject() });
+    const { data: application } = await getApplication({ path: { id } });
+    api.network.failRequests('saveAnswers', 'unreachable');
+    await act(async () => {
+      await receiveApplication(application);
+      editAnswer(id, application.tasks[0], 'bus');
+    });
+    return { user };
+  }
+
+  test('revokes the session on the server', async () => {
+    const { api } = await openProfile();
+
+    await signOut('Sign out');
+
+    expect(api.database.userIdByToken.size).toBe(0);
+  });
+
+  test('deletes the stored token while offline', async () => {
+    const { app } = await openProfile();
+    app.setOnline(false);
+
+    await signOut('Sign out');
+
+    expect(app.device.token).toBeNull();
+  });
+
+  test('warns about unsynced answers', async () => {
+    await openProfileWithUnsyncedAnswer();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Some answers aren’t sent yet')).toBeOnTheScreen();
+  });
+
+  test('leaves nothing of the account in storage', async () => {
+    const { user } = await openProfileWithUnsyncedAnswer();
+
+    await signOut('Sign out and delete them');
+
+    const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(storedEntries)).not.toContain(user.id);
+  });
+});
