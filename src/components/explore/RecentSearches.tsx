@@ -1,10 +1,13 @@
 import History from 'lucide-react-native/icons/history';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
 import { FilterPill } from '@/components/ui/FilterPill';
 import { PillRow } from '@/components/ui/PillRow';
+import { SectionAction } from '@/components/ui/SectionAction';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { spacing } from '@/theme/tokens';
 
 interface RecentSearchesProps {
   searches: readonly string[];
@@ -15,16 +18,23 @@ interface RecentSearchesProps {
 export function RecentSearches({ searches, onSelect, onClear }: RecentSearchesProps): ReactElement {
   const { t } = useTranslation('explore');
   return (
-    <PillRow scroll>
-      {searches.map((search) => (
-        <FilterPill key={search} icon={History} label={search} onPress={() => onSelect(search)} />
-      ))}
-      <Button
-        variant="text"
-        label={t('clearRecentSearches')}
-        aria-label={t('clearRecentSearchesLabel')}
-        onPress={onClear}
+    <View style={styles.section}>
+      <SectionLabel
+        label={t('recentSearches')}
+        trailing={<SectionAction label={t('clearRecentSearches')} onPress={onClear} />}
       />
-    </PillRow>
+      <PillRow scroll>
+        {searches.map((search) => (
+          <View key={search} style={styles.search}>
+            <FilterPill icon={History} label={search} onPress={() => onSelect(search)} />
+          </View>
+        ))}
+      </PillRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.md },
+  search: { maxWidth: 240 },
+});

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -13,8 +13,6 @@ interface SearchControlsProps {
   recentSearches: readonly string[];
   onSubmit: (text: string) => void;
   onClearRecentSearches: () => void;
-  /** Recent searches take its position while the field is focused and empty. */
-  filterBar: ReactNode;
 }
 
 export function SearchControls({
@@ -22,14 +20,19 @@ export function SearchControls({
   recentSearches,
   onSubmit,
   onClearRecentSearches,
-  filterBar,
 }: SearchControlsProps): ReactElement {
   const { t } = useTranslation('explore');
-  const [isFocused, setIsFocused] = useState(false);
-  const showRecentSearches = isFocused && text.typedText === '' && recentSearches.length > 0;
+  const [isEditing, setIsEditing] = useState(false);
+
+  // Not `onBlur`: moving focus to a recent search would remove it before it is pressed.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsEditing(false));
+    return () => subscription.remove();
+  }, []);
 
   function submitSearch(search: string): void {
     Keyboard.dismiss();
+    setIsEditing(false);
     text.submitText(search);
     if (text.error === undefined) onSubmit(search);
   }
@@ -40,15 +43,12 @@ export function SearchControls({
         label={t('searchLabel')}
         value={text.typedText}
         onChangeText={text.typeText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={() => setIsEditing(true)}
         onSubmitEditing={() => submitSearch(text.typedText)}
       />
       {text.error !== undefined && <FieldError message={text.error} />}
-      {showRecentSearches ? (
+      {isEditing && text.typedText === '' && recentSearches.length > 0 && (
         <RecentSearches searches={recentSearches} onSelect={submitSearch} onClear={onClearRecentSearches} />
-      ) : (
-        filterBar
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 
 import type { IconComponent } from './Icon';
 import { ListGroup } from './ListGroup';
@@ -23,10 +23,20 @@ interface ActionMenuSheetProps {
   actions: readonly MenuAction[];
 }
 
-/** Choosing an action calls `onClose`, then the action's `onPress`. */
+/**
+ * Choosing an action calls `onClose`, and its `onPress` once the menu has left: iOS would dismiss
+ * a share sheet together with the modal that presented it.
+ */
 export function ActionMenuSheet({ actions, ...sheetProps }: ActionMenuSheetProps): ReactElement {
+  const chosenAction = useRef<() => void>(undefined);
+
+  function runChosenAction(): void {
+    chosenAction.current?.();
+    chosenAction.current = undefined;
+  }
+
   return (
-    <Sheet {...sheetProps}>
+    <Sheet {...sheetProps} onClosed={runChosenAction}>
       <ListGroup>
         {actions.map(({ label, description, icon, onPress, destructive, disabledReason }) => (
           <ListItem
@@ -39,8 +49,8 @@ export function ActionMenuSheet({ actions, ...sheetProps }: ActionMenuSheetProps
             showChevron={false}
             disabled={disabledReason !== undefined}
             onPress={() => {
+              chosenAction.current = onPress;
               sheetProps.onClose();
-              onPress();
             }}
           />
         ))}

@@ -1,14 +1,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { sizes, spacing } from '@/theme/tokens';
 
-import { Notice } from './Notice';
 import { PagedListFooter, type PagingState } from './PagedListFooter';
 import { QueryContent, type QueryState } from './QueryContent';
+import { StaleDataNotice } from './StaleDataNotice';
 import { usePullToRefresh } from './usePullToRefresh';
 
 type ForwardedProps<Item> = Pick<
@@ -45,7 +44,6 @@ export function PagedList<Item>({
   listRef,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const { t } = useTranslation('ui');
   const isOnline = useIsOnline();
   const refreshControl = usePullToRefresh(onRefresh);
   const requestNextPage = useNextPageRequest(query, items?.length ?? 0);
@@ -58,13 +56,7 @@ export function PagedList<Item>({
   const hasRefreshError = showRefreshError && query.isRefetchError && isOnline;
   const listHeader = (Boolean(header) || hasRefreshError) && (
     <View style={styles.header}>
-      {hasRefreshError && (
-        <Notice
-          tone="warning"
-          message={t('refreshFailed')}
-          action={{ label: t('actions.retry'), onPress: () => void onRefresh() }}
-        />
-      )}
+      {hasRefreshError && <StaleDataNotice query={query} onRetry={onRefresh} />}
       {header}
     </View>
   );
@@ -74,7 +66,7 @@ export function PagedList<Item>({
     return (
       <ScrollView {...scrollProps} contentContainerStyle={[styles.content, styles.stretched]}>
         {listHeader}
-        <QueryContent query={{ ...query, data: query.data ?? items }} skeleton={skeleton}>
+        <QueryContent query={query} skeleton={skeleton}>
           {() => empty}
         </QueryContent>
       </ScrollView>

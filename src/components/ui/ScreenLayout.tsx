@@ -1,12 +1,13 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
+import { InputScrollView } from './InputScrollView';
 import { usePullToRefresh } from './usePullToRefresh';
 
 interface ScreenLayoutProps {
@@ -35,7 +36,7 @@ export function ScreenLayout({
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   // The tab bar already covers the bottom inset.
-  const bottomInset = use(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
+  const bottomInset = use(TabBarLayoutContext) === undefined ? insets.bottom : 0;
 
   return (
     <KeyboardAvoidingView
@@ -46,14 +47,13 @@ export function ScreenLayout({
       <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {scroll ? (
-          <ScrollView
+          <InputScrollView
             ref={scrollRef}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.scrollContent, contentStyle]}
           >
             {children}
-          </ScrollView>
+          </InputScrollView>
         ) : (
           <View style={[styles.fill, contentStyle]}>{children}</View>
         )}

@@ -1,18 +1,21 @@
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { InputScrollView } from './InputScrollView';
 import { SheetModal } from './SheetModal';
 import { useIsFirstInSheetQueue } from './SheetQueue';
 
 interface SheetProps {
   visible: boolean;
   onClose: () => void;
+  /** Called once the sheet has left the screen. */
+  onClosed?: () => void;
   title: string;
   /** Leaves the title to screen readers, for content that has its own. */
   hideTitle?: boolean;
@@ -35,6 +38,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
   const unmountContent = useCallback(() => {
     setShownProps(null);
   }, []);
+
+  const isMounted = shownProps !== null;
+  const notifyClosed = useEffectEvent(() => props.onClosed?.());
+  useEffect(() => {
+    if (!isMounted) return undefined;
+    return () => notifyClosed();
+  }, [isMounted]);
 
   if (!shownProps) return null;
   return <QueuedSheet {...shownProps} visible={props.visible} onExited={unmountContent} />;
@@ -78,14 +88,13 @@ function QueuedSheet({
   return (
     <SheetModal label={title} fullHeight={!scroll} {...{ visible, onClose, onExited, header }}>
       {scroll ? (
-        <ScrollView
+        <InputScrollView
           alwaysBounceVertical={false}
-          keyboardShouldPersistTaps="handled"
           style={styles.scrollView}
           contentContainerStyle={styles.body}
         >
           {children}
-        </ScrollView>
+        </InputScrollView>
       ) : (
         <View style={[styles.body, styles.fixedBody]}>{children}</View>
       )}

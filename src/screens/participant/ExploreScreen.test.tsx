@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 let api;
@@ -121,10 +122,10 @@ describe('search', () => {
     await openExplore();
     await typeSearch('coffee');
     fireEvent(screen.getByLabelText('Search projects'), 'submitEditing');
-    await pressControl('button', 'Clear search');
+    await pressButton('Clear search');
 
     fireEvent(screen.getByLabelText('Search projects'), 'focus');
-    await pressControl('button', 'coffee');
+    await pressButton('coffee');
 
     expect(screen.getByLabelText('Search projects')).toHaveDisplayValue('coffee');
   });
@@ -135,7 +136,7 @@ describe('search', () => {
     await typeSearch('gardening');
     await screen.findByText('No open projects match.');
 
-    await pressControl('button', 'Clear filters');
+    await pressButton('Clear filters');
 
     expect(await screen.findByText('2 open projects')).toBeOnTheScreen();
   });
@@ -146,7 +147,7 @@ describe('filters', () => {
 
   test('count the matches before they are applied', async () => {
     await openExplore();
-    await pressControl('button', 'Filters');
+    await pressButton('Filters');
 
     await pressControl('radio', '$5');
 
@@ -155,18 +156,18 @@ describe('filters', () => {
 
   test('take a typed minimum reward', async () => {
     await openExplore();
-    await pressControl('button', 'Filters');
+    await pressButton('Filters');
     await pressControl('radio', 'Other');
 
     fireEvent.changeText(screen.getByLabelText('Minimum reward (USD)'), '$2.50');
-    await pressControl('button', 'Show 1 project');
+    await pressButton('Show 1 project');
 
     expect(await screen.findByRole('button', { name: '$2.50+' })).toBeOnTheScreen();
   });
 
   test('refuse a minimum above every possible reward', async () => {
     await openExplore();
-    await pressControl('button', 'Filters');
+    await pressButton('Filters');
     await pressControl('radio', 'Other');
 
     fireEvent.changeText(screen.getByLabelText('Minimum reward (USD)'), '501');
@@ -185,7 +186,7 @@ describe('filters', () => {
 
   test('send the chosen sort to the server', async () => {
     await openExplore();
-    await pressControl('button', 'Sort by: Newest');
+    await pressButton('Sort by: Newest');
 
     await pressControl('radio', 'Best per hour');
 
@@ -204,7 +205,7 @@ describe('without the server', () => {
     await screen.findByText('That took too long');
     api.network.clearFault('searchProjects');
 
-    await pressControl('button', 'Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Sleep habits')).toBeOnTheScreen();
   });

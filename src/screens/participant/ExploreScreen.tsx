@@ -78,8 +78,8 @@ export function ExploreScreen(): ReactElement {
         recentSearches={recentSearches}
         onSubmit={addRecentSearch}
         onClearRecentSearches={clearRecentSearches}
-        filterBar={<FilterBar filters={filters} onChange={updateFilters} onOpenSheet={draft.open} />}
       />
+      <FilterBar filters={filters} onChange={updateFilters} onOpenSheet={draft.open} />
     </>
   );
 
@@ -97,7 +97,7 @@ export function ExploreScreen(): ReactElement {
     <ScreenLayout scroll={false} header={header}>
       <PagedList
         listRef={listRef}
-        query={search.query}
+        query={{ ...search.query, data: search.projects }}
         items={search.projects}
         keyExtractor={(project) => project.id}
         renderItem={({ item }) => <ProjectRow project={item} onPress={openProject} />}

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 
 const LIVES_IN_US = { field: 'country', operator: 'in', value: ['US'] };
@@ -34,7 +35,7 @@ describe('content', () => {
     api.network.holdNextRequest('getProject');
     await renderApp({ api, user: api.addUser() });
 
-    await pressControl('button', /Sleep habits/);
+    await pressButton(/Sleep habits/);
 
     expect(await screen.findByRole('heading', { name: 'Sleep habits' })).toBeOnTheScreen();
   });
@@ -79,7 +80,7 @@ describe('the primary action', () => {
     api.addApplication({ project, participant, state });
     const app = await openProject(project, participant);
 
-    await pressControl('button', label);
+    await pressButton(label);
 
     await waitForScreen(app, expectedScreen);
   });
@@ -88,7 +89,7 @@ describe('the primary action', () => {
     const provider = api.addUser({ roles: ['participant', 'provider'] });
     const app = await openProject(api.addProject({ provider }), provider);
 
-    await pressControl('button', 'Manage project');
+    await pressButton('Manage project');
 
     await waitForScreen(app, 'OwnedProject');
   });
@@ -112,7 +113,7 @@ describe('Apply', () => {
   test('leads an eligible viewer to the tasks', async () => {
     const app = await openProject(api.addProject({ conditions: [LIVES_IN_US] }));
 
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
 
     await waitForScreen(app, 'TaskRunner');
   });
@@ -122,7 +123,7 @@ describe('Apply', () => {
     await openProject(project);
     api.addApplication({ project, participant: api.addUser() });
 
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
 
     expect(await screen.findByText('This project is full.')).toBeOnTheScreen();
   });
@@ -131,7 +132,7 @@ describe('Apply', () => {
     await openProject(api.addProject());
     api.network.failNextRequest('applyToProject', { code: 'TOO_MANY_IN_PROGRESS' });
 
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
 
     expect(await screen.findByText(/You have 10 projects in progress/)).toBeOnTheScreen();
   });
@@ -140,16 +141,16 @@ describe('Apply', () => {
     await openProject(api.addProject());
     api.network.failNextRequest('applyToProject', 'droppedResponse');
 
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
 
     expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
   });
 
   test('leads a refused viewer to the projects that they qualify for', async () => {
     await openProject(api.addProject({ conditions: [LIVES_IN_US] }), api.addUser({ country: 'FR' }));
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
 
-    await pressControl('button', 'See projects you qualify for');
+    await pressButton('See projects you qualify for');
 
     expect(await screen.findByRole('checkbox', { name: 'Eligible only' })).toBeChecked();
   });
@@ -157,13 +158,13 @@ describe('Apply', () => {
   test('asks for each missing attribute and then goes on', async () => {
     const project = api.addProject({ conditions: [IS_OVER_21, IS_FEMALE] });
     const app = await openProject(project, api.addUser({ birthYear: null, gender: null }));
-    await pressControl('button', 'Apply');
-    await pressControl('button', 'Complete your profile');
+    await pressButton('Apply');
+    await pressButton('Complete your profile');
 
     fireEvent.changeText(await screen.findByLabelText('Birth year'), '1990');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
     await pressControl('radio', 'Female');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await waitForScreen(app, 'TaskRunner');
   });
@@ -171,9 +172,9 @@ describe('Apply', () => {
   test('is not sent when an attribute is added from the conditions', async () => {
     await openProject(api.addProject({ conditions: [IS_FEMALE] }), api.addUser({ gender: null }));
 
-    await pressControl('button', 'Add your gender');
+    await pressButton('Add your gender');
     await pressControl('radio', 'Female');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     await screen.findByText('You qualify');
     expect(api.network.getRequests('applyToProject')).toEqual([]);
@@ -183,7 +184,7 @@ describe('Apply', () => {
 describe('consent', () => {
   beforeEach(async () => {
     await openProject(api.addProject({ consentText: 'Taking part is voluntary.' }));
-    await pressControl('button', 'Apply');
+    await pressButton('Apply');
   });
 
   test('cannot be given without ticking the box', async () => {
@@ -192,7 +193,7 @@ describe('consent', () => {
 
   test('is sent with Apply', async () => {
     await pressControl('checkbox', 'I have read this and agree to take part');
-    await pressControl('button', 'Agree and apply');
+    await pressButton('Agree and apply');
 
     await waitFor(() =>
       expect(api.network.getRequests('applyToProject')).toMatchObject([{ body: { consentAccepted: true } }]),
@@ -206,11 +207,11 @@ describe('the menu', () => {
     const participant = api.addUser();
     const application = api.addApplication({ project, participant });
     await openProject(project, participant);
-    await pressControl('button', 'Project options');
-    await pressControl('button', 'Withdraw');
+    await pressButton('Project options');
+    await pressButton('Withdraw');
     await screen.findByText('Withdraw?');
 
-    await pressControl('button', 'Withdraw');
+    await pressButton('Withdraw');
 
     await screen.findByText('You withdrew from this project.');
     expect(application.state).toBe('withdrawn');
@@ -219,12 +220,12 @@ describe('the menu', () => {
   test('keeps a report’s text when sending fails', async () => {
     await openProject(api.addProject());
     api.network.failNextRequest('reportProject', 'unreachable');
-    await pressControl('button', 'Project options');
-    await pressControl('button', 'Report project');
+    await pressButton('Project options');
+    await pressButton('Report project');
     await pressControl('radio', 'Scam or spam');
     fireEvent.changeText(screen.getByLabelText('Details (optional)'), 'It asks for a card number.');
 
-    await pressControl('button', 'Send report');
+    await pressButton('Send report');
 
     await screen.findByText(/can’t reach Tuppence/);
     expect(screen.getByDisplayValue('It asks for a card number.')).toBeOnTheScreen();
@@ -232,10 +233,10 @@ describe('the menu', () => {
 
   test('removes a hidden provider’s projects from Explore', async () => {
     await openProject(api.addProject());
-    await pressControl('button', 'Project options');
-    await pressControl('button', 'Hide this provider');
+    await pressButton('Project options');
+    await pressButton('Hide this provider');
 
-    await pressControl('button', 'Hide provider');
+    await pressButton('Hide provider');
 
     expect(await screen.findByText('No open projects match.')).toBeOnTheScreen();
   });

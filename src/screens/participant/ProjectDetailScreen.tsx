@@ -9,10 +9,10 @@ import { ProjectFooter } from '@/components/projects/ProjectFooter';
 import { ProjectOverview } from '@/components/projects/ProjectOverview';
 import { ProjectSections } from '@/components/projects/ProjectSections';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { StaleDataNotice } from '@/components/ui/StaleDataNotice';
 import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
@@ -82,7 +82,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
       }
       onRefresh={query.refetch}
     >
-      {!isOnline && query.data && <OfflineBanner />}
+      {query.data && <StaleDataNotice query={query} onRetry={query.refetch} />}
       {summary && <ProjectOverview project={summary} />}
       <QueryContent query={query} skeleton={<ProjectDetailSkeleton showOverview={!summary} />}>
         {(project) => (

@@ -2,6 +2,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
+import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,7 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/useToast';
 import { useWithdrawApplication } from '@/hooks/applications/useWithdrawApplication';
+import { useDeviceServices } from '@/hooks/device/useDeviceServices';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useHideProvider } from '@/hooks/projects/useHideProvider';
 import { useReportProject } from '@/hooks/projects/useReportProject';
@@ -26,6 +28,7 @@ export function ProjectMenu({ project }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation('project');
   const navigation = useRootNavigation();
   const showToast = useToast();
+  const { shareLink } = useDeviceServices();
   const [isOpen, setIsOpen] = useState(false);
   const { providerName } = project;
 
@@ -38,7 +41,13 @@ export function ProjectMenu({ project }: ProjectMenuProps): ReactElement {
     navigation.goBack();
   });
 
+  async function shareProject(): Promise<void> {
+    const result = await shareLink({ title: project.title, path: `projects/${project.id}` });
+    if (result === 'copied') showToast({ message: t('menu.linkCopied') });
+  }
+
   const actions: MenuAction[] = [
+    { label: t('menu.share'), icon: Share, onPress: () => void shareProject() },
     { label: t('menu.report'), icon: Flag, onPress: report.openSheet },
     { label: t('menu.hide'), icon: EyeOff, onPress: hiding.openSheet },
   ];
