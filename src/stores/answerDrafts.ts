@@ -1,5 +1,5 @@
-import type { Answer, AnswerResult, Application, Task } from '@/services/api/generated/types.gen';
-import type { AnswerInput } from '@/utils/answers/checkAnswer';
+import type { AnswerInput, AnswerResult, Application, Task } from '@/services/api/generated/types.gen';
+import type { RawAnswer } from '@/utils/answers/checkAnswer';
 import {
   applySaveResult,
   createEditedAnswer,
@@ -54,7 +54,7 @@ function setApplication(application: StoredApplication): void {
   setState({ applications: { ...applications, [applicationId]: application } });
 }
 
-export function editAnswer(applicationId: string, task: Task, input: AnswerInput): void {
+export function editAnswer(applicationId: string, task: Task, input: RawAnswer): void {
   setAnswer(applicationId, task.id, createEditedAnswer(task, input, getAnswer(applicationId, task.id)));
 }
 
@@ -66,7 +66,7 @@ export function markSummarySeen(applicationId: string): void {
 /** Applies the server's results for `sentAnswers`. An answer edited since then stays pending. */
 export function recordSaveResults(
   applicationId: string,
-  sentAnswers: Answer[],
+  sentAnswers: AnswerInput[],
   results: AnswerResult[],
 ): void {
   for (const result of results) {

@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StackHeader } from '@/components/ui/StackHeader';
 import type { Task } from '@/services/api/generated/types.gen';
-import type { AnswerInput } from '@/utils/answers/checkAnswer';
+import type { RawAnswer } from '@/utils/answers/checkAnswer';
 import type { DraftAnswers } from '@/utils/answers/draftAnswer';
 import { findResumeIndex } from '@/utils/answers/draftProgress';
 
@@ -25,7 +25,7 @@ interface TaskRunnerProps {
   summaryFooter: ReactNode;
   /** Keeps the summary open during Submit, which would not include a later edit. */
   isLocked?: boolean;
-  onChange: (task: Task, input: AnswerInput) => void;
+  onChange: (task: Task, input: RawAnswer) => void;
   onLastTaskPassed?: () => void;
   onClose: () => void;
 }

@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import type { Task } from '@/services/api/generated/types.gen';
-import type { AnswerInput } from '@/utils/answers/checkAnswer';
+import type { RawAnswer } from '@/utils/answers/checkAnswer';
 import type { DraftAnswer } from '@/utils/answers/draftAnswer';
 import { findAnswerProblem } from '@/utils/answers/draftProgress';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -24,7 +24,7 @@ interface TaskStepProps {
   nextLabel: string;
   /** Shows every problem from the start, as for a task opened from the summary. */
   showsAllProblems: boolean;
-  onChange: (input: AnswerInput) => void;
+  onChange: (input: RawAnswer) => void;
   onNext: () => void;
   onBack?: () => void;
   onOpenSummary?: () => void;

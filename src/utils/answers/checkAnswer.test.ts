@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import * as locale from '@/utils/locale';
 
 import { findAnswerProblem, normalizeAnswer } from '../../../server/src/domain/answers';
-import { checkAnswer, toAnswerInput } from './checkAnswer';
+import { checkAnswer, toRawAnswer } from './checkAnswer';
 
 function createTask(fields) {
   return {
@@ -87,7 +87,7 @@ test('reads a synced number back as the same number', () => {
     fc.property(fc.integer(), (thousandths) => {
       const value = thousandths / 1000;
 
-      expect(checkAnswer(task, toAnswerInput(task, value))).toEqual({ value });
+      expect(checkAnswer(task, toRawAnswer(task, value))).toEqual({ value });
     }),
     { seed: 4 },
   );

@@ -7,7 +7,7 @@ import { parseNumber } from '@/utils/parseNumber';
 import { getMaxTextLength } from './answerLimits';
 
 /** What a task's control holds. A number task holds the text as typed. */
-export type AnswerInput = AnswerValue | null;
+export type RawAnswer = AnswerValue | null;
 
 export interface AnswerProblem {
   /** The server stores a `missing` or `incomplete` answer in a draft, and refuses an `invalid` one. */
@@ -23,7 +23,7 @@ export interface CheckedAnswer {
 
 const t = i18n.getFixedT(null, 'tasks', 'problems');
 
-export function checkAnswer(task: Task, input: AnswerInput): CheckedAnswer {
+export function checkAnswer(task: Task, input: RawAnswer): CheckedAnswer {
   // The server drops NUL characters, which PostgreSQL cannot store, before it counts the length.
   const value = typeof input === 'string' ? input.replaceAll('\0', '').trim() : input;
 
@@ -38,7 +38,7 @@ export function checkAnswer(task: Task, input: AnswerInput): CheckedAnswer {
 }
 
 /** Returns the input that `checkAnswer` reads back as `value`. */
-export function toAnswerInput(task: Task, value: AnswerValue | null): AnswerInput {
+export function toRawAnswer(task: Task, value: AnswerValue | null): RawAnswer {
   return task.type === 'number' && typeof value === 'number' ? formatNumberInput(value) : value;
 }
 

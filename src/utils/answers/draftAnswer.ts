@@ -1,9 +1,9 @@
 import type { Answer, AnswerResult, AnswerValue, Task } from '@/services/api/generated/types.gen';
 
-import { type AnswerInput, checkAnswer, toAnswerInput } from './checkAnswer';
+import { type RawAnswer, checkAnswer, toRawAnswer } from './checkAnswer';
 
 export interface DraftAnswer {
-  input: AnswerInput;
+  input: RawAnswer;
   value: AnswerValue | null;
   revision: number;
   /** An `invalid` answer is not sent, because the server would refuse it. */
@@ -16,7 +16,7 @@ export interface DraftAnswer {
 /** By task id. */
 export type DraftAnswers = Readonly<Record<string, DraftAnswer>>;
 
-export function createEditedAnswer(task: Task, input: AnswerInput, previous?: DraftAnswer): DraftAnswer {
+export function createEditedAnswer(task: Task, input: RawAnswer, previous?: DraftAnswer): DraftAnswer {
   const { value, problem } = checkAnswer(task, input);
   // The time orders edits across phones. The increment keeps an edit above the revision that it
   // replaces when this phone's clock is behind.
@@ -34,7 +34,7 @@ export function applySaveResult(answer: DraftAnswer, { status, message }: Answer
 /** Returns `local` itself when the server's answer changes nothing. */
 export function mergeServerAnswer(task: Task, local: DraftAnswer | undefined, server: Answer): DraftAnswer {
   const { value, revision } = server;
-  const adopted: DraftAnswer = { input: toAnswerInput(task, value), value, revision, status: 'synced' };
+  const adopted: DraftAnswer = { input: toRawAnswer(task, value), value, revision, status: 'synced' };
   if (!local) return adopted;
 
   const isSynced = local.status === 'synced';

@@ -1,11 +1,11 @@
 import type { Task } from '@/services/api/generated/types.gen';
-import type { AnswerInput } from '@/utils/answers/checkAnswer';
+import type { RawAnswer } from '@/utils/answers/checkAnswer';
 
 export interface TaskControlProps {
   task: Task;
-  input: AnswerInput;
+  input: RawAnswer;
   error?: string;
-  onChange: (input: AnswerInput) => void;
+  onChange: (input: RawAnswer) => void;
   /** Called by the keyboard's return key. */
   onNext: () => void;
 }

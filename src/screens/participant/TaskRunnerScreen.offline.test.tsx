@@ -1,0 +1,143 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { startSession } from '@/stores/sessionLifecycle';
+import { useSessionStore } from '@/stores/useSessionStore';
+
+import { pressButton, renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+
+describe('save status', () => {
+  test('shows "Saving" while a request is pending', async () => {
+    const { api } = await renderTaskRunner();
+    api.network.holdNextRequest('saveAnswers');
+
+    typeAnswer('bus');
+
+    expect(screen.getByText('Saving')).toBeOnTheScreen();
+  });
+
+  test('shows "On phone" while offline', async () => {
+    const { app } = await renderTaskRunner();
+    app.setOnline(false);
+
+    typeAnswer('bus');
+
+    expect(screen.getByText('On phone')).toBeOnTheScreen();
+  });
+
+  test('shows "On phone" after a failed sync', async () => {
+    const { api } = await renderTaskRunner();
+    api.network.failRequests('saveAnswers', 'timeout');
+
+    typeAnswer('bus');
+
+    expect(await screen.findByText('On phone')).toBeOnTheScreen();
+  });
+
+  test('warns when an answer is stored nowhere', async () => {
+    const { app } = await renderTaskRunner();
+    const storeItem = AsyncStorage.setItem.getMockImplementation();
+    app.setOnline(false);
+    AsyncStorage.setItem.mockImplementation((key, text) =>
+      key.startsWith('tuppence.drafts')
+        ? Promise.reject(new Error('database or disk is full'))
+        : storeItem(key, text),
+    );
+
+    typeAnswer('bus');
+    const status = await screen
+      .findByText('Not saved')
+      .finally(() => AsyncStorage.setItem.mockImplementation(storeItem));
+
+    expect(status).toBeOnTheScreen();
+  });
+});
+
+describe('restarts', () => {
+  test('syncs an answer typed offline before the app was killed', async () => {
+    const { app, getServerValues } = await renderTaskRunner();
+    app.setOnline(false);
+    typeAnswer('bus');
+
+    await app.restartApp();
+    app.setOnline(true);
+
+    await waitFor(() => expect(getServerValues()).toEqual(['bus']));
+  });
+
+  test('resumes from My Work at the first unanswered task after a cold start offline', async () => {
+    const { app } = await renderTaskRunner({ tasks: [{}, {}, {}] });
+    app.setOnline(false);
+    typeAnswer('bus');
+
+    await app.restartApp();
+    app.openRoute({ screen: 'MyWork' });
+    await pressButton('Continue How you get to work');
+
+    expect(await screen.findByText('Task 2 of 3')).toBeOnTheScreen();
+  });
+});
+
+describe('a second phone', () => {
+  test('resumes from the synced answers', async () => {
+    await renderTaskRunner({ tasks: [{}, { type: 'number' }, {}], answers: ['bus', 0] });
+
+    expect(screen.getByText('Task 3 of 3')).toBeOnTheScreen();
+  });
+
+  test('restores an input that a newer answer replaced', async () => {
+    const { project, application, getServerValues } = await renderTaskRunner();
+    application.answers = [{ taskId: project.tasks[0].id, value: 'train', revision: Date.now() + 3_600_000 }];
+    typeAnswer('bus');
+
+    await pressButton('Use that answer');
+
+    await waitFor(() => expect(getServerValues()).toEqual(['bus']));
+  });
+});
+
+describe('an expired token', () => {
+  async function queueAnswersAndExpireToken() {
+    const runner = await renderTaskRunner({ tasks: [{}, {}] });
+    runner.app.setOnline(false);
+    typeAnswer('bus');
+    await pressButton('Next');
+    typeAnswer('train');
+    runner.api.database.userIdByToken.clear();
+    runner.app.setOnline(true);
+    await waitFor(() => expect(useSessionStore.getState().token).toBeNull());
+    return runner;
+  }
+
+  function signIn({ api, app }, user) {
+    return act(() => startSession(app.device.tokenStorage, api.createSession(user), user));
+  }
+
+  test('syncs both queued answers after signing in again', async () => {
+    const runner = await queueAnswersAndExpireToken();
+
+    await signIn(runner, runner.user);
+
+    await waitFor(() => expect(runner.getServerValues()).toEqual(['bus', 'train']));
+  });
+
+  test('shows another account none of the queued work', async () => {
+    const runner = await queueAnswersAndExpireToken();
+
+    await signIn(runner, runner.api.addUser());
+    runner.app.openRoute({ screen: 'MyWork' });
+
+    expect(await screen.findByText('No work yet')).toBeOnTheScreen();
+  });
+
+  test("keeps the queued answers through another account's session", async () => {
+    const runner = await queueAnswersAndExpireToken();
+    await signIn(runner, runner.api.addUser());
+    runner.app.openRoute(runner.route);
+    await screen.findByText("We couldn't find that.");
+
+    await signIn(runner, runner.user);
+
+    await waitFor(() => expect(runner.getServerValues()).toEqual(['bus', 'train']));
+  });
+});

@@ -1,0 +1,31 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi } from '../dev/fake-api/FakeApi';
+import { renderApp } from './renderApp';
+
+/** Opens the Task Runner on a new application. `answers` are the server's, in task order. */
+export async function renderTaskRunner({ tasks = [{}], answers, conditions = [] } = {}) {
+  const api = new FakeApi();
+  const user = api.addUser();
+  const project = api.addProject({ tasks, conditions });
+  const application = api.addApplication({ project, participant: user, answers });
+  const route = { screen: 'TaskRunner', params: { applicationId: application.id } };
+  const app = await renderApp({ api, user, route });
+  await screen.findByText('Saved');
+
+  function getServerValues() {
+    return project.tasks.map(
+      ({ id }) => application.answers.find(({ taskId }) => taskId === id)?.value ?? null,
+    );
+  }
+
+  return { api, app, user, project, application, route, getServerValues };
+}
+
+export function typeAnswer(text) {
+  fireEvent.changeText(screen.getByLabelText('Your answer'), text);
+}
+
+export async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
