@@ -25,7 +25,3 @@ export async function renderTaskRunner({ tasks = [{}], answers, conditions = [] 
 export function typeAnswer(text) {
   fireEvent.changeText(screen.getByLabelText('Your answer'), text);
 }
-
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
 
 async function renderDetail({ tasks, payoutStatus = 'active', ...options }) {
   const api = new FakeApi();
@@ -59,7 +60,9 @@ test('withdraws after a confirmation', async () => {
   await renderDetail({ answers: ['bus'] });
   await pressButton('Withdraw');
 
-  await pressButton('WITHDRAW_CONFIRM');
+  fireEvent.press(
+    within(await screen.findByLabelText('Withdraw?')).getByRole('button', { name: 'Withdraw' }),
+  );
 
   expect(await screen.findByText('Your answers were deleted when you withdrew.')).toBeOnTheScreen();
 });

@@ -4,8 +4,8 @@ import { openURL } from 'expo-linking';
 import { useAnswerDraftStore } from '@/stores/answers/useAnswerDraftStore';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/renderTaskRunner';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 

@@ -90,12 +90,8 @@ export function MyWorkScreen({
     <ScreenLayout scroll={false} header={header}>
       <PagedList
         // Applications stored on the phone are listed even when the list itself never loaded.
-        query={
-          hasRows
-            ? { ...query, data: rows, isRefetchError: query.isError && !query.isFetchNextPageError }
-            : query
-        }
-        items={rows}
+        query={{ ...query, isRefetchError: query.isRefetchError || (hasRows && query.isLoadingError) }}
+        items={hasRows || query.data ? rows : undefined}
         renderItem={renderRow}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.type === 'section' ? row.type : row.application.state)}

@@ -4,7 +4,8 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { startSession } from '@/stores/sessionLifecycle';
 import { useSessionStore } from '@/stores/useSessionStore';
 
-import { pressButton, renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+import { pressButton } from '../../../test/pressButton';
+import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
 
 describe('save status', () => {
   test('shows "Saving" while a request is pending', async () => {

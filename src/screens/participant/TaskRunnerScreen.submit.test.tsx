@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton, renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+import { pressButton } from '../../../test/pressButton';
+import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
 
 /** Opens the summary of a one-task application that is ready to submit. */
 function renderSummary(options) {

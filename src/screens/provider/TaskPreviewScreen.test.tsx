@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, typeAnswer } from '../../../test/renderTaskRunner';
+import { typeAnswer } from '../../../test/renderTaskRunner';
 
 async function answerPreview(text) {
   const api = new FakeApi();
