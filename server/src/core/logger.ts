@@ -1,3 +1,4 @@
+import { Logger as WorkerLogger } from 'graphile-worker';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 export type { Logger };
@@ -9,4 +10,11 @@ function serializeError(error: Error & { code?: string }): object {
 
 export function createLogger(level: string, destination?: DestinationStream): Logger {
   return pino({ level, serializers: { err: serializeError } }, destination);
+}
+
+export function createWorkerLogger(logger: Logger): WorkerLogger {
+  const levels = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+  return new WorkerLogger((scope) => (level, message) => {
+    logger[levels[level]]({ jobName: scope.taskIdentifier, jobId: scope.jobId }, message);
+  });
 }

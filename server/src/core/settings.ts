@@ -49,3 +49,13 @@ export function parseSettings<Schema extends z.ZodObject>(
   });
   throw new SettingsError(`Invalid settings:\n${problems.join('\n')}`);
 }
+
+export function readSettingsOrExit<Schema extends z.ZodObject>(schema: Schema): z.output<Schema> {
+  try {
+    return parseSettings(schema, process.env);
+  } catch (error) {
+    if (!(error instanceof SettingsError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}

@@ -81,3 +81,25 @@ export interface TaskRules {
   min: number | null;
   max: number | null;
 }
+
+/** The signed-in user of a request. */
+export interface Viewer extends ProfileAttributes {
+  id: string;
+  sessionId: string;
+}
+
+// Each key names its owner, so that a lookup cannot return another user's record.
+export interface OwnedProjectKey {
+  providerId: string;
+  projectId: string;
+}
+
+export interface ApplicationKey {
+  participantId: string;
+  applicationId: string;
+}
+
+export interface SubmissionKey {
+  providerId: string;
+  applicationId: string;
+}

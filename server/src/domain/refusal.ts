@@ -51,9 +51,9 @@ export class RefusalError extends Error {
   readonly statusCode: number;
   readonly details: RefusalDetails;
 
-  constructor(code: RefusalCode, details: RefusalDetails = {}) {
+  constructor(code: RefusalCode, details: RefusalDetails = {}, options?: ErrorOptions) {
     const [statusCode, defaultMessage] = REFUSALS[code];
-    super(details.message ?? defaultMessage);
+    super(details.message ?? defaultMessage, options);
     this.code = code;
     this.statusCode = statusCode;
     this.details = details;

@@ -1,0 +1,41 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kysely';
+import pg from 'pg';
+import type { DB } from './databaseTypes.generated.ts';
+import type { Logger } from './logger.ts';
+
+export type Database = Kysely<DB>;
+export type DatabaseTransaction = Transaction<DB>;
+
+export const POOL_SIZE = 10;
+const UNIQUE_VIOLATION = '23505';
+
+// Counts, sums of cents and revisions all stay below 2^53, and a deadline is a date without a time zone.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: 10_000,
+  });
+
+  // Without both listeners, a dropped connection ends the process.
+  function logConnectionError(error: Error): void {
+    logger.warn({ err: error }, 'Database connection failed');
+  }
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return pool;
+}
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({ pool: createPool(databaseUrl, logger) }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION;
+}
