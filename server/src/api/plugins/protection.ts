@@ -1,0 +1,30 @@
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import underPressure from '@fastify/under-pressure';
+import type { Settings } from '../../core/settings.ts';
+import type { Api } from '../types.ts';
+import { isPublicRoute } from './authentication.ts';
+
+type ProtectionSettings = Pick<
+  Settings,
+  'CORS_ORIGINS' | 'MAX_EVENT_LOOP_DELAY_MS' | 'RATE_LIMIT_PER_MINUTE'
+>;
+
+export async function registerProtection(api: Api, settings: ProtectionSettings): Promise<void> {
+  await api.register(helmet);
+  if (settings.CORS_ORIGINS) {
+    await api.register(cors, {
+      origin: settings.CORS_ORIGINS,
+      methods: 'GET,HEAD,POST,PUT,PATCH,DELETE',
+      maxAge: 7200,
+    });
+  }
+  await api.register(underPressure, { maxEventLoopDelay: settings.MAX_EVENT_LOOP_DELAY_MS });
+  await api.register(rateLimit, {
+    max: settings.RATE_LIMIT_PER_MINUTE,
+    timeWindow: '1 minute',
+    // Counting per account keeps a classroom behind one IP address under the limit.
+    keyGenerator: (request) => (isPublicRoute(request.routeOptions.schema) ? request.ip : request.viewer.id),
+  });
+}

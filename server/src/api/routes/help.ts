@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { describeFileResponse } from '../schemas/common.ts';
+import type { Api } from '../types.ts';
+
+export function registerHelpRoutes(api: Api, supportEmail: string): void {
+  api.get(
+    '/help',
+    {
+      schema: {
+        operationId: 'getHelp',
+        security: [],
+        response: { 200: z.object({ supportEmail: z.string() }) },
+      },
+    },
+    () => ({ supportEmail }),
+  );
+
+  api.get(
+    '/help/video.mp4',
+    {
+      helmet: { crossOriginResourcePolicy: { policy: 'cross-origin' } },
+      schema: { operationId: 'getHelpVideo', security: [], response: describeFileResponse('video/mp4') },
+    },
+    (_request, reply) => reply.sendFile('help-video.mp4'),
+  );
+}
