@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 import pg from 'pg';
@@ -25,6 +26,11 @@ export function replaceDatabaseName(databaseUrl: string, name: string): string {
   return url.href;
 }
 
+/** Returns the address of a database with a unique name, beside the development database. */
+export function createTemporaryDatabaseUrl(): string {
+  return replaceDatabaseName(getDevDatabaseUrl(), `tuppence_temporary_${randomUUID().slice(0, 8)}`);
+}
+
 export async function checkDatabaseExists(databaseUrl: string): Promise<boolean> {
   const result = await runMaintenanceQuery(databaseUrl, 'SELECT FROM pg_database WHERE datname = $1', [
     getDatabaseName(databaseUrl),
@@ -38,13 +44,6 @@ export async function createDatabase(databaseUrl: string, templateUrl?: string):
   await runMaintenanceQuery(
     databaseUrl,
     `CREATE DATABASE ${quoteDatabaseName(databaseUrl)} TEMPLATE ${template} ENCODING 'UTF8'`,
-  );
-}
-
-export async function renameDatabase(databaseUrl: string, newDatabaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
-    databaseUrl,
-    `ALTER DATABASE ${quoteDatabaseName(databaseUrl)} RENAME TO ${quoteDatabaseName(newDatabaseUrl)}`,
   );
 }
 

@@ -1,7 +1,8 @@
 import escapeHtml from 'escape-html';
 import Fastify from 'fastify';
 import { renderPage } from '../renderPage.ts';
-import { startSmtpSink, type ReceivedEmail } from './startSmtpSink.ts';
+import type { ReceivedEmail } from './ReceivedEmail.ts';
+import { startSmtpSink } from './startSmtpSink.ts';
 
 const MAX_EMAIL_COUNT = 2000;
 const PAGE_EMAIL_COUNT = 100;

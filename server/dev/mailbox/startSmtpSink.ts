@@ -2,16 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { getListeningPort } from '../getListeningPort.ts';
-
-export interface ReceivedEmail {
-  id: string;
-  to: string[];
-  subject: string;
-  text: string;
-  html: string;
-  receivedAt: string;
-}
+import { getListeningPort } from '../network.ts';
+import type { ReceivedEmail } from './ReceivedEmail.ts';
 
 export interface SmtpSink {
   url: string;

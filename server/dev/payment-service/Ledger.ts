@@ -106,6 +106,10 @@ export class Ledger {
     };
   }
 
+  deleteRecords(): void {
+    for (const table of [this.charges, this.payoutAccounts, this.transfers, this.refunds]) table.deleteRows();
+  }
+
   /** A provider's first successful payment saves their test card, and later charges need no checkout. */
   private decideChargeStatus(providerId: string): Charge['status'] {
     if (this.faults.shouldInject('declineCharge')) return 'declined';

@@ -1,4 +1,4 @@
-import { appendFileSync, existsSync, mkdirSync, readFileSync } from 'node:fs';
+import { appendFileSync, existsSync, mkdirSync, readFileSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 
 export interface StoredRecord {
@@ -34,6 +34,12 @@ export class RecordTable<Row extends StoredRecord> {
     if (this.journalFile) appendFileSync(this.journalFile, `${JSON.stringify(row)}\n`);
     this.indexRow(row);
     return row;
+  }
+
+  deleteRows(): void {
+    if (this.journalFile) rmSync(this.journalFile, { force: true });
+    this.rowsById.clear();
+    this.rowsByKey.clear();
   }
 
   private indexRow(row: Row): void {

@@ -1,6 +1,6 @@
 import Fastify from 'fastify';
 import { validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
-import { getListeningPort } from '../getListeningPort.ts';
+import { getListeningPort } from '../network.ts';
 import { contractRoutes } from './contractRoutes.ts';
 import { FaultInjector, faultRatesSchema } from './faults.ts';
 import { Ledger } from './Ledger.ts';

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { createGunzip } from 'node:zlib';
 import { afterAll, beforeEach, expect, test, vi } from 'vitest';
-import { getListeningPort } from '../../dev/getListeningPort.ts';
+import { getListeningPort } from '../../dev/network.ts';
 
 const unregisteredOutcome = { status: 'error', message: 'Gone', details: { error: 'DeviceNotRegistered' } };
 const rateLimitedOutcome = {

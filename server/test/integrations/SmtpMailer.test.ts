@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
-import { getListeningPort } from '../../dev/getListeningPort.ts';
-import { startSmtpSink, type ReceivedEmail } from '../../dev/mailbox/startSmtpSink.ts';
+import { getListeningPort } from '../../dev/network.ts';
+import type { ReceivedEmail } from '../../dev/mailbox/ReceivedEmail.ts';
+import { startSmtpSink } from '../../dev/mailbox/startSmtpSink.ts';
 import { SmtpMailer } from '../../src/integrations/email/SmtpMailer.ts';
 
 const message = { to: 'maya@example.com', subject: 'Café ☕', heading: 'You were paid', paragraphs: [] };

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import { onTestFinished } from 'vitest';
-import { getListeningPort } from '../../dev/getListeningPort.ts';
+import { getListeningPort } from '../../dev/network.ts';
 
 /** Serves `listener` until the current test ends, and returns its address. */
 export async function startLoopbackServer(listener: RequestListener): Promise<string> {
