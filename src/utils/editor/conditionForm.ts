@@ -26,9 +26,9 @@ export function suggestConditionField(conditions: readonly Condition[]): Conditi
 export const conditionFormSchema = z
   .object({ field: zConditionField, operator: zConditionOperator, value: z.array(z.string()) })
   .transform((condition, context): Condition => {
-    function refuseValue(message: string): never {
+    function refuseValue(message: string): Condition {
       context.addIssue({ code: 'custom', path: ['value'], message });
-      return z.NEVER;
+      return condition;
     }
 
     const { field, value } = condition;

@@ -27,12 +27,10 @@ export function getIntegerErrorMessage({ min, max }: Bounds): string {
 }
 
 export function createIntegerSchema(bounds: Bounds): z.ZodType<number, string> {
-  return z.string().transform((text, context) => {
-    const value = parseInteger(text, bounds);
-    if (value !== undefined) return value;
-    context.addIssue(getIntegerErrorMessage(bounds));
-    return z.NEVER;
-  });
+  return z
+    .string()
+    .transform((text) => parseInteger(text, bounds))
+    .pipe(z.number(getIntegerErrorMessage(bounds)));
 }
 
 const { min: minRewardCents, max: maxRewardCents } = editorLimits.rewardCents;
@@ -44,7 +42,7 @@ export const rewardSchema = z
     const parsed = parseCents(text);
     if (parsed.ok) return parsed.cents;
     context.addIssue(getAmountErrorMessage(parsed.reason));
-    return z.NEVER;
+    return undefined;
   })
   .pipe(
     z

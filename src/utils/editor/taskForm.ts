@@ -87,14 +87,14 @@ export const taskFormSchema = z
     max: z.string(),
   })
   .transform(({ type, required, ...texts }, context): EditorTask => {
-    const prompt = promptSchema.safeParse(texts.prompt);
+    const prompt = texts.prompt.trim();
     const options = hasOptions(type) ? parseOptions(texts.options) : [];
     const min = parseLimit(texts.min, type, options.length);
     const max = parseLimit(texts.max, type, options.length);
     const isRangeReversed = min.value !== null && max.value !== null && min.value > max.value;
 
     const problems = {
-      prompt: prompt.error?.issues[0]?.message,
+      prompt: promptSchema.safeParse(prompt).error?.issues[0]?.message,
       options: hasOptions(type) ? findOptionsProblem(options) : undefined,
       min: isRangeReversed ? i18n.t('editor:errors.reversedRange') : min.problem,
       max: max.problem,
@@ -102,8 +102,7 @@ export const taskFormSchema = z
     for (const [name, message] of Object.entries(problems)) {
       if (message !== undefined) context.addIssue({ code: 'custom', path: [name], message });
     }
-    if (!prompt.success) return z.NEVER;
-    return { type, prompt: prompt.data, options, required, min: min.value, max: max.value };
+    return { type, prompt, options, required, min: min.value, max: max.value };
   });
 
 export type TaskFormValues = z.input<typeof taskFormSchema>;

@@ -3,12 +3,7 @@ import { openURL } from 'expo-linking';
 
 import { parseDeepLink } from '@/navigation/parseDeepLink';
 
-import {
-  renderEditor,
-  showSection,
-  typeInto,
-  waitForRoute,
-} from '../../../../test/editorActions';
+import { renderEditor, showSection, typeInto, waitForRoute } from '../../../../test/editorActions';
 import { pressButton } from '../../../../test/pressButton';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));

@@ -2,13 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import * as taskSummary from '@/utils/editor/describeTask';
 
-import {
-  renderEditor,
-  saveDraft,
-  showSection,
-  typeInto,
-  waitForRoute,
-} from '../../../../test/editorActions';
+import { renderEditor, saveDraft, showSection, typeInto, waitForRoute } from '../../../../test/editorActions';
 import { pressButton } from '../../../../test/pressButton';
 
 const HUNDRED_PROMPTS = Array.from({ length: 100 }, (_, index) => `Question ${index + 1}`);
