@@ -1,0 +1,84 @@
+import { expect, test } from './support/fixtures';
+
+const PROJECT_TITLE = 'Caffeine and afternoon focus';
+
+async function createSubmission(api, { hasPayoutAccount }) {
+  const [provider, participant] = await Promise.all([api.createProvider(), api.createParticipant()]);
+  if (hasPayoutAccount) await api.activatePayouts(participant);
+  const application = await api.completeProject(participant, await api.publishProject(provider));
+  return { provider, participant, application };
+}
+
+async function approveInReview(page, { participantCode }) {
+  await page.getByRole('button', { name: `Participant ${participantCode}` }).click();
+  await page.getByRole('button', { name: 'Approve and pay $2.00' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Approve', exact: true }).click();
+  await expect(page.getByText('You’re all caught up.')).toBeVisible();
+}
+
+function getPayoutRow(page, status) {
+  return page.getByRole('button', { name: `${PROJECT_TITLE}, $2.00, ${status}` });
+}
+
+test('acceptance check 8: an approval with a payout account is paid, and Earnings shows +$2.00', async ({
+  page,
+  api,
+  openApp,
+  openAppOnOtherPhone,
+}) => {
+  const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: true });
+
+  await approveInReview(await openAppOnOtherPhone(provider, { path: '/review' }), application);
+  await openApp(participant, { path: '/earnings' });
+
+  await expect(getPayoutRow(page, 'Paid')).toContainText('+$2.00');
+  await expect(page.getByLabel('Total approved: $2.00')).toBeVisible();
+});
+
+test('acceptance check 9: an approval without a payout account stays pending until onboarding completes', async ({
+  page,
+  api,
+  openApp,
+  openAppOnOtherPhone,
+}) => {
+  const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: false });
+  await approveInReview(await openAppOnOtherPhone(provider, { path: '/review' }), application);
+  await openApp(participant, { path: '/earnings' });
+  await expect(getPayoutRow(page, 'Pending')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Set up payouts' }).click();
+  await page.getByRole('button', { name: 'Use this account' }).click();
+  await page.waitForURL('**/open/earnings');
+  await page.goto('/earnings');
+
+  await expect(getPayoutRow(page, 'Paid')).toContainText('+$2.00');
+  await expect(page.getByText('Rewards are sent on approval')).toBeVisible();
+});
+
+test('a pending payout turns paid while Earnings stays open', async ({ page, api, openApp }) => {
+  const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: false });
+  await api.approveApplication(provider, application);
+  await openApp(participant, { path: '/earnings' });
+  await page.getByRole('button', { name: 'Set up payouts' }).click();
+  await page.getByRole('button', { name: 'Finish later' }).click();
+  await page.waitForURL('**/open/earnings');
+  await page.goto('/earnings');
+  await expect(page.getByText('Payout account pending')).toBeVisible();
+
+  await api.activatePayouts(participant);
+
+  await expect(getPayoutRow(page, 'Paid')).toBeVisible();
+});
+
+test('Retry pays a failed payout', async ({ page, api, payments, openApp }) => {
+  const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: true });
+  await payments.setFaults({ failTransfer: 1 });
+  await api.approveApplication(provider, application);
+  await openApp(participant, { path: '/earnings' });
+  await expect(getPayoutRow(page, 'Failed')).toBeVisible();
+
+  await payments.setFaults({});
+  await page.getByRole('button', { name: 'Retry the payout' }).click();
+
+  await expect(getPayoutRow(page, 'Paid')).toContainText('+$2.00');
+});
