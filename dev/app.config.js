@@ -1,3 +1,11 @@
+const path = require('node:path');
+
 const { version } = require('../package.json');
 
-module.exports = { name: 'Tuppence', slug: 'tuppence-preview', version, platforms: ['web'] };
+module.exports = {
+  name: 'Tuppence',
+  slug: 'tuppence-preview',
+  version,
+  platforms: ['web'],
+  web: { favicon: path.join(__dirname, '../assets/icon.png') },
+};

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import '@/i18n/i18n';
@@ -14,6 +14,9 @@ timeoutManager.setTimeoutProvider({
   setInterval: (callback, delay) => setInterval(callback, delay).unref?.(),
   clearInterval: (timer) => clearInterval(timer),
 });
+
+// React Query notifies components from a timer, outside the test's own act scope.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 // A screen test renders the whole app, and a screen's first render loads its modules.
 configure({ asyncUtilTimeout: 10_000 });

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, type ReactElement, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { Fragment, type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,6 +24,12 @@ export function ChoiceList({ field, multiple, values, onChange }: ChoiceListProp
   // The order is fixed on opening, so that rows do not move as they are selected.
   const [options] = useState(() => listChoiceOptions(field, values));
   const [searchText, setSearchText] = useState('');
+  const listRef = useRef<FlashListRef<ChoiceOption>>(null);
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function renderOption({ value, label }: ChoiceOption): ReactElement {
     const isSelected = values.includes(value);
@@ -50,8 +56,9 @@ export function ChoiceList({ field, multiple, values, onChange }: ChoiceListProp
   }
   return (
     <>
-      <SearchField label={t(`choices.search.${field}`)} value={searchText} onChangeText={setSearchText} />
+      <SearchField label={t(`choices.search.${field}`)} value={searchText} onChangeText={changeSearchText} />
       <FlashList
+        ref={listRef}
         data={filterChoiceOptions(options, searchText)}
         extraData={values}
         keyExtractor={(option) => option.value}

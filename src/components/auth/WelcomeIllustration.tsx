@@ -81,9 +81,9 @@ const styles = StyleSheet.create({
   frame: { flex: 1, minHeight: 150, alignItems: 'center', justifyContent: 'center' },
   violetShape: {
     position: 'absolute',
-    top: '16%',
-    left: '-28%',
-    width: '84%',
+    top: '22%',
+    left: '-40%',
+    width: '100%',
     aspectRatio: 1,
     borderRadius: 999,
     backgroundColor: brandColors.violet,

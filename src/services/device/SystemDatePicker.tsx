@@ -1,9 +1,9 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useTheme } from '@react-navigation/native';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+
+import { toCalendarDate, toDate } from '@/utils/formatDate';
 
 import type { DatePickerProps } from './deviceServices';
 
@@ -23,9 +23,9 @@ export function SystemDatePicker({
       accessibilityLabel={label}
       themeVariant={theme.dark ? 'dark' : 'light'}
       accentColor={theme.colors.primary}
-      value={parseISO(value)}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      onValueChange={(_event, date) => onSelect(format(date, 'yyyy-MM-dd'))}
+      value={toDate(value)}
+      minimumDate={minimumDate ? toDate(minimumDate) : undefined}
+      onValueChange={(_event, date) => onSelect(toCalendarDate(date))}
       onDismiss={onDismiss}
     />
   );
