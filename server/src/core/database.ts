@@ -18,6 +18,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
+    // Compiling a query takes hundreds of milliseconds, far longer than any of ours runs.
+    options: '-c jit=off',
   });
 
   // Without both listeners, a dropped connection ends the process.
