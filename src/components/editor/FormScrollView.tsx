@@ -1,6 +1,7 @@
 import { createContext, useCallback, useRef, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 
+import { InputScrollView } from '@/components/ui/InputScrollView';
 import { sizes, spacing } from '@/theme/tokens';
 
 interface FormScrollViewProps {
@@ -22,11 +23,11 @@ export function FormScrollView({ children }: FormScrollViewProps): ReactElement 
   }, []);
 
   return (
-    <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
+    <InputScrollView ref={scrollRef}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
       </View>
-    </ScrollView>
+    </InputScrollView>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { i18n } from '@/i18n/i18n';
 import { getRefusal } from '@/services/api/apiErrors';
@@ -21,7 +21,7 @@ interface ProjectPayment {
 export function useProjectPayment(project: OwnedProject): ProjectPayment {
   const queryClient = useQueryClient();
   const path = { id: project.id };
-  const checkout = useMutation({ mutationFn: (url: string) => openURL(url) });
+  const checkout = useMutation({ mutationFn: (url: string) => Linking.openURL(url) });
   const payment = useMutation({
     mutationFn: async () => (await publishProject({ path, body: { revision: project.revision } })).data,
     onMutate: () => checkout.reset(),

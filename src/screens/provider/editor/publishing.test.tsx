@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { openURL } from 'expo-linking';
+import { Linking } from 'react-native';
 
 import { parseDeepLink } from '@/navigation/parseDeepLink';
 
 import { renderEditor, showSection, typeInto, waitForRoute } from '../../../../test/editorActions';
 import { pressButton } from '../../../../test/pressButton';
 
-jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
+const openURL = jest.spyOn(Linking, 'openURL');
 
 const PAY_BUTTON = 'Pay $21.00 and publish';
 
