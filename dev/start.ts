@@ -73,7 +73,9 @@ async function runDevEnvironment(): Promise<void> {
     return;
   }
 
-  const server = await startDevServer(options.phone ? ['--lan'] : ['--preview-url', previewUrl], 'inherit');
+  const previewOrigins = `${previewUrl},http://127.0.0.1:${metroPort}`;
+  const serverArguments = options.phone ? ['--lan'] : ['--cors-origins', previewOrigins];
+  const server = await startDevServer(serverArguments, 'inherit');
   const metro = startMetro(server.info.apiUrl);
   const metroExited = once(metro, 'exit');
   const stopRequested = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

@@ -5,11 +5,14 @@ import type { PlaywrightTestConfig } from '@playwright/test';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+// Expo's types declare the values of process.env as `any`.
+const variables: Record<string, string | undefined> = process.env;
+
 export function findChromium(): string {
-  const candidates = (process.env.PATH ?? '')
+  const candidates = (variables.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
+  const executablePath = variables.CHROMIUM_PATH ?? candidates.find((file) => existsSync(file));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return executablePath;
 }

@@ -25,7 +25,7 @@ export async function startEnvironment(content: 'empty' | 'seeded'): Promise<Run
 
   const seedArguments = content === 'empty' ? ['--skip-seed'] : [];
   const server = await startDevServer(
-    ['--temporary', '--preview-url', previewUrl, ...seedArguments],
+    ['--temporary', '--cors-origins', previewUrl, ...seedArguments],
     'ignore',
   );
 

@@ -11,7 +11,7 @@ const { values: options } = parseArgs({
     // Uses free ports, and a database that is dropped on exit.
     temporary: { type: 'boolean', default: false },
     'skip-seed': { type: 'boolean', default: false },
-    'preview-url': { type: 'string' },
+    'cors-origins': { type: 'string' },
   },
 });
 
@@ -30,7 +30,7 @@ async function serveUntilStopped(databaseUrl: string): Promise<void> {
     startDevEnvironment({
       ...options,
       databaseUrl,
-      previewUrl: options['preview-url'],
+      corsOrigins: options['cors-origins'],
       skipSeed: options['skip-seed'],
     }),
   ]);

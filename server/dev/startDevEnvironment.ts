@@ -19,7 +19,7 @@ import { generateDevSignInCode, TEST_LOGIN_CODE, TEST_LOGINS } from './testLogin
 
 interface DevEnvironmentOptions {
   databaseUrl: string;
-  previewUrl?: string;
+  corsOrigins?: string;
   lan: boolean;
   temporary: boolean;
   skipSeed: boolean;
@@ -52,7 +52,7 @@ export async function startDevEnvironment(options: DevEnvironmentOptions): Promi
     PUBLIC_URL: apiUrl,
     SMTP_URL: mailbox.smtpUrl,
     PAYMENT_SERVICE_URL: paymentService.url,
-    CORS_ORIGINS: options.previewUrl,
+    CORS_ORIGINS: options.corsOrigins,
     // Lets a test give each of its users an IP address.
     TRUST_PROXY: temporary ? LOOPBACK_HOST : undefined,
     LOG_LEVEL: process.env.LOG_LEVEL ?? DEV_VARIABLES.LOG_LEVEL,
