@@ -50,9 +50,10 @@ describe('session', () => {
 });
 
 describe('deep links', () => {
+  beforeEach(() => Linking.addEventListener.mockClear());
+
   function receiveUrl(url) {
-    const [, listener] = Linking.addEventListener.mock.calls.at(-1);
-    act(() => listener({ url }));
+    act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
   }
 
   test('a link opens its screen on a cold start', async () => {

@@ -1,9 +1,10 @@
 import { VideoView } from 'expo-video';
+import Play from 'lucide-react-native/icons/play';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,7 +31,10 @@ export function HelpVideo({ url }: HelpVideoProps): ReactElement {
 function VideoAttempt({ url, onRetry }: HelpVideoProps & { onRetry: () => void }): ReactElement {
   const { t } = useTranslation(['help', 'common']);
   const prefersReducedMotion = useReducedMotion();
-  const { player, hasLoaded, hasFailed } = useVideoPlayback(url, !prefersReducedMotion);
+  const { player, hasLoaded, hasStarted, hasFailed, startPlayback } = useVideoPlayback(
+    url,
+    !prefersReducedMotion,
+  );
 
   if (hasFailed) {
     return (
@@ -60,13 +64,16 @@ function VideoAttempt({ url, onRetry }: HelpVideoProps & { onRetry: () => void }
         fullscreenOptions={{ enable: true }}
         style={styles.fill}
       />
-      {!hasLoaded && (
+      {!hasStarted && (
         <View style={StyleSheet.absoluteFill}>
           <Image aria-hidden source={posterImage} style={styles.fill} />
-          <ActivityIndicator
-            aria-label={t('video.loading')}
-            color={brandColors.violet}
-            style={styles.spinner}
+          <Button
+            compact
+            icon={Play}
+            label={t('video.play')}
+            busy={!hasLoaded}
+            onPress={startPlayback}
+            style={styles.playButton}
           />
         </View>
       )}
@@ -82,6 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: brandColors.black,
   },
   fill: { width: '100%', height: '100%' },
-  spinner: { position: 'absolute', right: spacing.lg, bottom: spacing.lg },
+  playButton: { position: 'absolute', alignSelf: 'center', bottom: spacing.lg },
   failure: { alignItems: 'center', paddingVertical: spacing.xxl },
 });

@@ -9,7 +9,9 @@ interface VideoPlayback {
   player: VideoPlayer;
   /** True from the first time that the video is ready to play. */
   hasLoaded: boolean;
+  hasStarted: boolean;
   hasFailed: boolean;
+  startPlayback: () => void;
 }
 
 /** Loads `url` and, with `autoplay`, starts it. To load again after a failure, mount the caller again. */
@@ -21,12 +23,18 @@ export function useVideoPlayback(url: string, autoplay: boolean): VideoPlayback 
   });
   const [status, setStatus] = useState<VideoPlayerStatus>('loading');
   const [hasLoaded, setHasLoaded] = useState(false);
+  const [hasStarted, setHasStarted] = useState(false);
   const [hasStalled, setHasStalled] = useState(false);
+
+  function startPlayback(): void {
+    player.play();
+    setHasStarted(true);
+  }
 
   useEventListener(player, 'statusChange', (event) => {
     setStatus(event.status);
     if (event.status !== 'readyToPlay') return;
-    if (autoplay && !hasLoaded) player.play();
+    if (autoplay && !hasStarted) startPlayback();
     setHasLoaded(true);
     setHasStalled(false);
   });
@@ -39,5 +47,6 @@ export function useVideoPlayback(url: string, autoplay: boolean): VideoPlayback 
     return () => clearTimeout(timer);
   }, [isWaiting]);
 
-  return { player, hasLoaded, hasFailed: status === 'error' || (isWaiting && (hasStalled || !isOnline)) };
+  const hasFailed = status === 'error' || (isWaiting && (hasStalled || !isOnline));
+  return { player, hasLoaded, hasStarted, hasFailed, startPlayback };
 }
