@@ -4,7 +4,7 @@ test.each([
   ['age', 'gte', ['21'], 'Age 21 or older'],
   ['age', 'lte', ['45'], 'Age 45 or younger'],
   ['country', 'in', ['CA', 'FR'], 'Lives in Canada or France'],
-  ['country', 'notIn', ['US'], 'Doesn’t live in United States'],
+  ['country', 'notIn', ['US'], 'Doesn’t live in the United States'],
   ['gender', 'in', ['female', 'undisclosed'], 'Gender: female or not disclosed'],
   ['gender', 'notIn', ['male'], 'Any gender except male'],
   ['language', 'in', ['en'], 'Speaks English'],

@@ -18,11 +18,18 @@ export interface ConditionDescription {
 const SHORT_VALUE_COUNT = 4;
 const STATUSES_WORST_FIRST: ConditionStatus[] = ['unmet', 'missing', 'met'];
 
+// These names take an article inside a sentence: "the United States".
+const ARTICLE_COUNTRY_PATTERN =
+  /^(United |Netherlands|Philippines|Bahamas|Maldives|Gambia)|Republic|Islands$/;
+
+/** The name of `value` as it reads inside a sentence. */
 function getValueName(field: ChoiceField, value: string): string {
-  if (field !== 'gender') return getChoiceName(field, value);
-  return value === 'undisclosed'
-    ? i18n.t('eligibility:gender.undisclosed')
-    : getChoiceName(field, value).toLowerCase();
+  const name = getChoiceName(field, value);
+  if (field === 'gender') {
+    return value === 'undisclosed' ? i18n.t('eligibility:gender.undisclosed') : name.toLowerCase();
+  }
+  const hasArticle = field === 'country' && ARTICLE_COUNTRY_PATTERN.test(name);
+  return hasArticle ? i18n.t('eligibility:country.withArticle', { name }) : name;
 }
 
 function getAges(conditions: readonly Condition[], operator: Condition['operator']): number[] {
