@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { IconText } from '@/components/ui/IconText';
 import { Panel } from '@/components/ui/Panel';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { useIsNarrowScreen } from '@/hooks/device/useIsNarrowScreen';
 import type { ProjectSummary } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
 import { formatMinutes } from '@/utils/formatDuration';
@@ -25,12 +26,13 @@ const LOW_SLOT_COUNT = 5;
 export const ProjectRow = memo(function ProjectRow({ project, onPress }: ProjectRowProps): ReactElement {
   const { t } = useTranslation('project');
   const badge = useViewerBadge(project);
+  const isNarrowScreen = useIsNarrowScreen();
   const slotsLeft = project.slots - project.slotsFilled;
 
   return (
     <Panel onPress={() => onPress(project.id)}>
       <View style={styles.summary}>
-        <CategoryTile category={project.category} />
+        {!isNarrowScreen && <CategoryTile category={project.category} />}
         <View style={styles.titles}>
           <AppText variant="itemTitle" numberOfLines={3}>
             {project.title}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 import type { Tone } from '@/theme/tones';
@@ -17,10 +17,16 @@ interface EmptyStateProps {
   action?: ButtonProps;
 }
 
+const MIN_REGULAR_HEIGHT = 640;
+
 export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactElement {
+  const isShortScreen = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
     <View style={styles.container}>
-      <BubbleIllustration icon={icon} tone={tone} />
+      <View style={isShortScreen && styles.smallIllustration}>
+        {' '}
+        <BubbleIllustration icon={icon} tone={tone} />
+      </View>
       <AppText variant="title" role="heading" align="center" style={styles.title}>
         {title}
       </AppText>
@@ -42,6 +48,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xxl,
   },
+  // Keeps the action in view on a small phone.
+  smallIllustration: { marginVertical: -spacing.xxxl, transform: [{ scale: 0.62 }] },
   title: { marginTop: spacing.lg },
   message: { maxWidth: 310 },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xl },

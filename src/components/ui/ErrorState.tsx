@@ -32,7 +32,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       icon={failureIcons[kind]}
       tone="warning"
       title={t(`errorTitles.${kind}`)}
-      message={isOnline ? getErrorMessage(error) : t('offline.notLoaded')}
+      message={kind === 'refusal' ? getErrorMessage(error) : t(`errorMessages.${kind}`)}
       action={{ label: t('actions.retry'), onPress: onRetry }}
     />
   );

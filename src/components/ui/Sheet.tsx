@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { InputScrollView } from './InputScrollView';
 import { SheetModal } from './SheetModal';
@@ -65,6 +66,8 @@ function QueuedSheet({
 }: SheetProps & { onExited: () => void }): ReactElement | null {
   const { t } = useTranslation('ui');
   const isFirstInQueue = useIsFirstInSheetQueue();
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   if (!isFirstInQueue) return null;
 
   const header = !hideTitle && (
@@ -90,6 +93,8 @@ function QueuedSheet({
       {scroll ? (
         <InputScrollView
           alwaysBounceVertical={false}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           style={styles.scrollView}
           contentContainerStyle={styles.body}
         >
@@ -98,6 +103,7 @@ function QueuedSheet({
       ) : (
         <View style={[styles.body, styles.fixedBody]}>{children}</View>
       )}
+      {Math.floor(contentHeight) > Math.ceil(viewportHeight) && <Divider />}
       {footer ? <View style={styles.footer}>{footer}</View> : null}
     </SheetModal>
   );

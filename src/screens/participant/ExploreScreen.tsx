@@ -105,7 +105,9 @@ export function ExploreScreen(): ReactElement {
         skeleton={<ProjectListSkeleton />}
         empty={
           <NoResults
-            isFiltered={searchText !== '' || countActiveFilters(filters) > 0}
+            isFiltered={
+              searchText !== '' || countActiveFilters(filters) > 0 || search.query.isPlaceholderData
+            }
             isOffline={isOffline}
             onClearFilters={clearFilters}
             onRefresh={() => void search.refresh()}
