@@ -1,4 +1,4 @@
-import { createParticipant, createProvider, createPublishedProject } from './fixtures.ts';
+import { createMany, createParticipant, createProvider, createPublishedProject } from './fixtures.ts';
 import { callApi } from './requests.ts';
 import { clock } from './testServer.ts';
 
@@ -12,6 +12,11 @@ export async function publishProjects(...drafts) {
     clock.advance({ seconds: 1 });
   }
   return projects;
+}
+
+export async function publishIdenticalProjects(count) {
+  const provider = await createProvider();
+  return createMany(count, () => createPublishedProject({ provider }));
 }
 
 export async function searchProjects(query = {}, viewer = undefined) {
