@@ -82,7 +82,10 @@ export function recordSaveResults(
 export async function receiveApplication({ tasks, answers, ...summary }: Application): Promise<void> {
   await loadAnswerDrafts(summary.participantId);
   if (!isSignedIn(summary.participantId)) return;
-  if (summary.state !== 'inProgress') return deleteAnswerDraft(summary.id);
+  if (summary.state !== 'inProgress') {
+    deleteAnswerDraft(summary.id);
+    return;
+  }
 
   // Answers come first, so that the Task Runner never opens without them.
   for (const answer of answers) {
@@ -96,7 +99,8 @@ export function deleteAnswerDraft(applicationId: string): void {
   const { userId, applications, answers } = getState();
   const { [applicationId]: application, ...otherApplications } = applications;
   const { [applicationId]: draftAnswers, ...otherAnswers } = answers;
-  if (userId === null || (!application && !draftAnswers)) return;
+  // After a 401, memory still holds the drafts of the account that was signed in.
+  if (userId === null || !isSignedIn(userId) || (!application && !draftAnswers)) return;
 
   setState({ applications: otherApplications, answers: otherAnswers });
   // Entries that remain after a failure are loaded at the next start, and deleted again.

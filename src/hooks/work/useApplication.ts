@@ -20,7 +20,7 @@ export function useApplication(applicationId: string): UseQueryResult<Applicatio
 export function useRefreshApplication(): (applicationId: string) => Promise<Application> {
   const queryClient = useQueryClient();
   return useCallback(
-    (applicationId) => queryClient.fetchQuery(getApplicationQueryOptions(applicationId)),
+    (applicationId) => queryClient.query(getApplicationQueryOptions(applicationId)),
     [queryClient],
   );
 }

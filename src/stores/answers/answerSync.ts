@@ -39,19 +39,6 @@ function getPendingApplicationIds(): string[] {
   return Object.keys(useAnswerDraftStore.getState().answers).filter((id) => getPendingAnswers(id).length > 0);
 }
 
-/** Returns true when the server knows something that the draft lacks: a higher revision or a new state. */
-async function sendBatch(applicationId: string, signal: AbortSignal): Promise<boolean> {
-  const answers = getPendingAnswers(applicationId).slice(0, MAX_BATCH_SIZE);
-  try {
-    const { data } = await saveAnswers({ path: { id: applicationId }, body: { answers }, signal });
-    recordSaveResults(applicationId, answers, data.results);
-    return data.results.some(({ status }) => status === 'stale');
-  } catch (error) {
-    if (CLOSED_APPLICATION_CODES.includes(getRefusal(error)?.code)) return true;
-    throw error;
-  }
-}
-
 /** Sends the loaded drafts' pending answers until the returned function is called. */
 export function startAnswerSync({ refreshApplication }: AnswerSyncOptions): () => void {
   const abortController = new AbortController();
@@ -61,8 +48,16 @@ export function startAnswerSync({ refreshApplication }: AnswerSyncOptions): () =
   let failureCount = 0;
 
   async function syncApplication(applicationId: string): Promise<void> {
-    const isOutdated = await sendBatch(applicationId, signal);
-    if (isOutdated) await refreshApplication(applicationId);
+    const answers = getPendingAnswers(applicationId).slice(0, MAX_BATCH_SIZE);
+    try {
+      const { data } = await saveAnswers({ path: { id: applicationId }, body: { answers }, signal });
+      recordSaveResults(applicationId, answers, data.results);
+      if (data.results.some(({ status }) => status === 'stale')) await refreshApplication(applicationId);
+    } catch (error) {
+      // The refresh deletes the draft of an application that has ended, which leaves nothing to retry.
+      if (CLOSED_APPLICATION_CODES.includes(getRefusal(error)?.code)) await refreshApplication(applicationId);
+      if (getPendingAnswers(applicationId).length > 0) throw error;
+    }
   }
 
   async function syncPendingAnswers(): Promise<void> {
