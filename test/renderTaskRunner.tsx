@@ -11,7 +11,7 @@ export async function renderTaskRunner({ tasks = [{}], answers, conditions = [] 
   const application = api.addApplication({ project, participant: user, answers });
   const route = { screen: 'TaskRunner', params: { applicationId: application.id } };
   const app = await renderApp({ api, user, route });
-  await screen.findByText('Saved');
+  await screen.findByText(/^(Task \d+ of \d+|Check your answers)$/);
 
   function getServerValues() {
     return project.tasks.map(

@@ -40,7 +40,12 @@ scene('My Work with long content', async ({ page, api, openApp, capture }) => {
   const [provider, participant] = await Promise.all([api.createProvider(), api.createParticipant()]);
   const title =
     'Sleep, shift work and evening screen time among hospital staff: a four-week follow-up to the regional wellbeing survey';
-  const project = await api.publishProject(provider, { title, rewardCents: 50_000, tasks: SLEEP_TASKS });
+  const project = await api.publishProject(provider, {
+    title,
+    slots: 1,
+    rewardCents: 50_000,
+    tasks: SLEEP_TASKS,
+  });
   const application = await api.completeProject(participant, project);
   await api.rejectApplication(
     provider,

@@ -19,6 +19,8 @@ const scene = baseScene.extend<{ startProject: StartProject }>({
       const project = await api.publishProject(provider, {
         title: 'Sleep habits and evening screen time',
         tasks: SLEEP_TASKS,
+        // Its only slot is taken at once, which keeps the project out of the other scenes' Explore.
+        slots: 1,
         ...overrides,
       });
       const application = await api.applyToProject(participant, project);

@@ -1,4 +1,4 @@
-import { type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { AnswerValue, TaskType } from '@/services/api/generated/types.gen';
+import { fontFamilies } from '@/theme/textStyles';
 import { spacing } from '@/theme/tokens';
 import { describeTask } from '@/utils/answers/describeTask';
 import { formatAnswer } from '@/utils/answers/formatAnswer';
@@ -70,6 +71,6 @@ export function TaskPage({ replacedInput, ...controlProps }: TaskPageProps): Rea
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.sm, marginTop: spacing.sm, marginBottom: spacing.sm },
-  longPrompt: { fontSize: 18, lineHeight: 25, letterSpacing: -0.2 },
+  longPrompt: { fontFamily: fontFamilies.semiBold, fontSize: 17, lineHeight: 24, letterSpacing: -0.2 },
   clear: { alignSelf: 'flex-start' },
 });

@@ -18,7 +18,7 @@ interface TaskRunnerProps {
   answers: DraftAnswers;
   /** Whether the last task was passed in an earlier visit. */
   hasSeenSummary?: boolean;
-  /** Shown in the header of every page. */
+  /** Shown in the header of each task. */
   status: ReactNode;
   /** Shown at the top of every page. */
   notices?: ReactNode;
@@ -71,7 +71,9 @@ export function TaskRunner({
     openPage(isCorrecting ? summaryIndex : index + 1);
   }
 
-  const header = <StackHeader backIcon="close" onBack={onClose} title={getTitle(index)} actions={status} />;
+  const header = (
+    <StackHeader backIcon="close" onBack={onClose} title={getTitle(index)} actions={task && status} />
+  );
 
   if (!task) {
     return (

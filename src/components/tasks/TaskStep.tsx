@@ -30,7 +30,7 @@ interface TaskStepProps {
   onOpenSummary?: () => void;
 }
 
-/** "1" is below a minimum of 10 on the way to "15", so an error waits for a pause in typing. */
+/** "1" is below a minimum of 10 on the way to "15", so an error shows only if it lasts this long. */
 const ERROR_DELAY_MS = 800;
 
 /** One task with its Back and Next buttons. Give it the task's id as its key. */
@@ -51,10 +51,10 @@ export function TaskStep({
   const [wasNextRefused, setWasNextRefused] = useState(false);
   const input = answer?.input ?? null;
   const problem = findAnswerProblem(task, answer);
-  const [settledProblemKind] = useDebounce(problem?.kind, ERROR_DELAY_MS);
+  // A lone minus sign is the start of a number.
+  const [isInvalidAfterDelay] = useDebounce(problem?.kind === 'invalid' && input !== '-', ERROR_DELAY_MS);
   const needsCorrection = problem !== undefined && problem.kind !== 'missing';
-  const showsProblem =
-    showsAllProblems || (needsCorrection && (wasNextRefused || settledProblemKind === 'invalid'));
+  const showsProblem = showsAllProblems || (needsCorrection && (wasNextRefused || isInvalidAfterDelay));
 
   // The field is the last thing on the page, and a long prompt would leave it under the keyboard.
   useEffect(() => {

@@ -9,11 +9,13 @@ import { StyleSheet, View } from 'react-native';
 import { CategoryTile } from '@/components/projects/CategoryTile';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
+import { IconText } from '@/components/ui/IconText';
 import { Panel } from '@/components/ui/Panel';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import type { WorkProgress } from '@/hooks/work/useMyWork';
 import type { ApplicationSummary } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
+import { formatDayInline } from '@/utils/formatDate';
 import { formatCents } from '@/utils/formatNumber';
 
 import { describeAutoApproval, describeStateDate } from './applicationText';
@@ -30,7 +32,6 @@ interface ApplicationCardProps {
 }
 
 const PAYOUT_BADGES = {
-  paid: { icon: CircleCheck, tone: 'success' },
   pending: { icon: Clock, tone: 'warning' },
   failed: { icon: CircleAlert, tone: 'danger' },
 } as const;
@@ -43,7 +44,7 @@ export function ApplicationCard({
   onContactSupport,
 }: ApplicationCardProps): ReactElement {
   const { t } = useTranslation('work');
-  const { state, project, payoutStatus, rejectReason } = application;
+  const { state, project, payoutStatus, paidAt, rejectReason } = application;
 
   // The card's buttons stay outside its pressable area, where a screen reader can reach them.
   return (
@@ -55,9 +56,17 @@ export function ApplicationCard({
             <AppText variant="itemTitle" numberOfLines={3}>
               {project.title}
             </AppText>
-            <AppText variant="secondary" tone="muted">
-              {describeStateDate(application)}
-            </AppText>
+            {paidAt === null ? (
+              <AppText variant="secondary" tone="muted">
+                {describeStateDate(application)}
+              </AppText>
+            ) : (
+              <IconText
+                icon={CircleCheck}
+                tone="success"
+                text={t('dates.paid', { date: formatDayInline(paidAt) })}
+              />
+            )}
           </View>
           <AppText variant="itemTitle" tone={getRewardTone(state)}>
             {formatCents(project.rewardCents)}
@@ -71,7 +80,7 @@ export function ApplicationCard({
             </AppText>
           </View>
         )}
-        {payoutStatus !== null && (
+        {(payoutStatus === 'pending' || payoutStatus === 'failed') && (
           <StatusBadge {...PAYOUT_BADGES[payoutStatus]} label={t(`badges.${payoutStatus}`)} />
         )}
       </AppPressable>
