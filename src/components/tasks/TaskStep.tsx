@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
+import { type ScrollView, StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { ActionFooter } from '@/components/ui/ActionFooter';
@@ -56,12 +56,7 @@ export function TaskStep({
   const needsCorrection = problem !== undefined && problem.kind !== 'missing';
   const showsProblem = showsAllProblems || (needsCorrection && (wasNextRefused || isInvalidAfterDelay));
 
-  // The field is the last thing on the page, and a long prompt would leave it under the keyboard.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => scrollRef.current?.scrollToEnd());
-    return () => subscription.remove();
-  }, []);
-
+  // The error is below the control, which a long list of options pushes off the screen.
   useEffect(() => {
     if (wasNextRefused) scrollRef.current?.scrollToEnd();
   }, [wasNextRefused]);

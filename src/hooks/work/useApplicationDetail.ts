@@ -15,11 +15,14 @@ function toApplication({ summary, tasks, answers }: AnswerDraft): Application {
   };
 }
 
-type ApplicationDetail = Pick<UseQueryResult<Application>, 'data' | 'error' | 'isError' | 'refetch'>;
+type ApplicationDetail = Pick<
+  UseQueryResult<Application>,
+  'data' | 'error' | 'isError' | 'isRefetchError' | 'refetch'
+>;
 
 /** While the application is in progress, its data is the phone's copy, unsynced answers included. */
 export function useApplicationDetail(applicationId: string): ApplicationDetail {
   const { data, error, isError, refetch } = useApplication(applicationId);
   const draft = useAnswerDraft(applicationId);
-  return { data: draft ? toApplication(draft) : data, error, isError, refetch };
+  return { data: draft ? toApplication(draft) : data, error, isError, isRefetchError: isError, refetch };
 }

@@ -7,16 +7,15 @@ import { AnswerList } from '@/components/tasks/AnswerList';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StackHeader } from '@/components/ui/StackHeader';
+import { StaleDataNotice } from '@/components/ui/StaleDataNotice';
 import { ApplicationOverview } from '@/components/work/ApplicationOverview';
 import { ApplicationSkeleton } from '@/components/work/ApplicationSkeleton';
 import { getSupportSubject } from '@/components/work/applicationText';
 import { useWithdrawApplication } from '@/hooks/applications/useWithdrawApplication';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useSupportContact } from '@/hooks/help/useSupportContact';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
@@ -31,7 +30,6 @@ export function ApplicationDetailScreen({
   const { applicationId } = route.params;
   const { t } = useTranslation('work');
   const openDestination = useOpenDestination();
-  const isOnline = useIsOnline();
   const hasPayoutAccount = useCurrentUser().payoutStatus === 'active';
   const query = useApplicationDetail(applicationId);
   const withdrawal = useWithdrawApplication(applicationId);
@@ -69,6 +67,7 @@ export function ApplicationDetailScreen({
         onRefresh={query.refetch}
         header={
           <>
+            <StaleDataNotice query={query} onRetry={query.refetch} />
             <ApplicationOverview
               application={loaded}
               hasPayoutAccount={hasPayoutAccount}
@@ -96,7 +95,6 @@ export function ApplicationDetailScreen({
       header={
         <>
           <StackHeader onBack={() => navigation.goBack()} actions={projectButton} />
-          {application && !isOnline && <OfflineBanner />}
           {support.errorMessage !== undefined && <Notice tone="warning" message={support.errorMessage} />}
         </>
       }
