@@ -20,7 +20,7 @@ interface CloseProjectSheetProps extends ConfirmationProps {
 export function CloseProjectSheet({ project, ...sheetProps }: CloseProjectSheetProps): ReactElement {
   const { t } = useTranslation('provider');
   const refundCents = project.statement.closeRefundCents;
-  const unusedSlotCount = refundCents / (project.rewardCents + project.feeCents);
+  const refundedSlotCount = refundCents / (project.rewardCents + project.feeCents);
   const openWorkCount = project.inProgressCount + project.submittedCount;
 
   return (
@@ -38,7 +38,9 @@ export function CloseProjectSheet({ project, ...sheetProps }: CloseProjectSheetP
       <Panel style={styles.refund}>
         <AmountLine isTotal tone="success" label={t('close.refund')} cents={refundCents} />
         <AppText variant="secondary" tone="muted">
-          {t('close.refundDetail', { count: unusedSlotCount })}
+          {t(project.rejectedCount > 0 ? 'close.refundDetailWithRejected' : 'close.refundDetail', {
+            count: refundedSlotCount,
+          })}
         </AppText>
       </Panel>
       {openWorkCount > 0 && <Notice message={t('close.openWork', { count: openWorkCount })} />}

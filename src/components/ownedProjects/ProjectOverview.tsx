@@ -59,7 +59,9 @@ export function ProjectOverview({ project, onPreviewTasks }: ProjectOverviewProp
         <ListItem title={t('details.deadline')} value={formatFullDate(project.deadline)} />
         <ListItem
           title={t('details.consent')}
-          value={t(project.consentText === null ? 'details.consentNone' : 'details.consentRequired')}
+          subtitle={project.consentText ?? undefined}
+          subtitleLines={4}
+          value={project.consentText === null ? t('details.consentNone') : undefined}
         />
       </ListGroup>
 

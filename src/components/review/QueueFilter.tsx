@@ -42,7 +42,7 @@ export function QueueFilter({
         onPress={() => setIsOpen(true)}
       />
       <AppText variant="secondary" tone="muted" style={styles.count}>
-        {t('queue.waitingInOrder', { count: waitingCount })}
+        {t('queue.waiting', { count: waitingCount })}
       </AppText>
       <Sheet visible={isOpen} onClose={() => setIsOpen(false)} title={t('queue.filterTitle')}>
         {[allProjectsOption, ...projects].map(({ id, title, submittedCount }) => (
@@ -65,5 +65,5 @@ export function QueueFilter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -spacing.xs },
-  count: { maxWidth: '55%' },
+  count: { flexShrink: 0 },
 });

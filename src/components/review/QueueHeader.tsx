@@ -30,7 +30,7 @@ export function QueueHeader({ projects, dueSoonCount, onApproveAll }: QueueHeade
         <Notice tone="warning" icon={Hourglass} message={t('queue.dueSoon', { count: dueSoonCount })} />
       )}
       <SectionLabel
-        label={onlyProject?.title ?? t('queue.projectCount', { count: projects.length })}
+        label={t('queue.order')}
         trailing={
           <SectionAction
             label={t('approveAll.action')}

@@ -16,11 +16,11 @@ export function SelectionFooter({ total, disabledReason, onApprove }: SelectionF
   const { t } = useTranslation('review');
   const isEmpty = total.approvedCount === 0;
   const label = isEmpty
-    ? t('selection.approveNone')
+    ? t('selection.prompt')
     : t('selection.approve', { count: total.approvedCount, amount: formatCents(total.rewardsCents) });
 
   return (
-    <ActionFooter caption={t('selection.hint')} disabledReason={disabledReason}>
+    <ActionFooter disabledReason={disabledReason}>
       <Button label={label} disabled={isEmpty || disabledReason !== undefined} onPress={onApprove} />
     </ActionFooter>
   );

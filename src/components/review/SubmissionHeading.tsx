@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Notice } from '@/components/ui/Notice';
 import { Panel } from '@/components/ui/Panel';
 import { StatRow } from '@/components/ui/StatRow';
+import { i18n } from '@/i18n/i18n';
 import type { Submission } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
 import { formatDay } from '@/utils/formatDate';
@@ -21,15 +22,24 @@ interface SubmissionHeadingProps {
   submission: Submission;
 }
 
+/** "7 of 8 min", or the duration alone when it is not best read in minutes. */
+function describeTimeTaken({ secondsTaken, estMinutes }: Submission): string {
+  if (secondsTaken < 60 || secondsTaken >= 60 * 60) return formatDuration(secondsTaken);
+  return i18n.t('review:submission.minutesOfEstimate', {
+    minutes: Math.round(secondsTaken / 60),
+    estMinutes,
+  });
+}
+
 export function SubmissionHeading({ submission }: SubmissionHeadingProps): ReactElement {
   const { t } = useTranslation('review');
   const { state, tasks, answers } = submission;
   const answeredCount = answers.filter(({ value }) => value !== null).length;
   const estimate = formatMinutes(submission.estMinutes);
-  const timeStat = { label: t('submission.timeTaken'), value: formatDuration(submission.secondsTaken) };
+  const timeStat = { label: t('submission.timeTaken'), value: describeTimeTaken(submission) };
   const answeredStat = {
     label: t('submission.answered'),
-    value: t('submission.position', { position: answeredCount, total: tasks.length }),
+    value: t('submission.answeredOfTotal', { answeredCount, taskCount: tasks.length }),
   };
   const dateStat =
     state === 'submitted'

@@ -122,7 +122,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
           <ListGroupRow isFirst={index === 0} isLast={index === submissions.length - 1}>
             <SubmissionRow
               submission={item}
-              showProjectTitle={queue.projects.length !== 1}
+              showProjectTitle={projectId === undefined}
               selected={selection.selectedIds?.has(item.id)}
               onOpen={() => rootNavigation.navigate('Submission', { applicationId: item.id, projectId })}
               onToggle={() => selection.toggleSubmission(item.id)}

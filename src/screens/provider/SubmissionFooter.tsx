@@ -8,6 +8,7 @@ import { RejectionSheet } from '@/components/review/RejectionSheet';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { useToast } from '@/components/ui/useToast';
+import { useIsNarrowScreen } from '@/hooks/device/useIsNarrowScreen';
 import { useSubmissionDecision } from '@/hooks/review/useSubmissionDecision';
 import type { Submission } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
@@ -24,6 +25,7 @@ interface SubmissionFooterProps {
 export function SubmissionFooter({ submission, hasNext, onContinue }: SubmissionFooterProps): ReactElement {
   const { t } = useTranslation('review');
   const showToast = useToast();
+  const isNarrowScreen = useIsNarrowScreen();
   const { rewardCents, state } = submission;
   const total = { approvedCount: 1, rewardsCents: rewardCents };
   const { approval, rejection } = useSubmissionDecision(submission.id, (decidedState) => {
@@ -40,11 +42,13 @@ export function SubmissionFooter({ submission, hasNext, onContinue }: Submission
         <ActionFooter direction="row" disabledReason={disabledReason}>
           <Button
             variant="secondary"
+            compact={isNarrowScreen}
             label={t('submission.reject')}
             disabled={disabled}
             onPress={rejection.openSheet}
           />
           <Button
+            compact={isNarrowScreen}
             label={t('submission.approve', { amount: formatCents(rewardCents) })}
             disabled={disabled}
             onPress={approval.openSheet}

@@ -59,6 +59,15 @@ describe('content', () => {
     expect(screen.getByText('France')).toBeOnTheScreen();
   });
 
+  test('compares the time taken with the estimate', async () => {
+    const project = api.addProject({ provider, estMinutes: 8 });
+    const submittedAt = new Date().toISOString();
+    const startedAt = new Date(Date.parse(submittedAt) - 7 * 60_000).toISOString();
+    await renderSubmission(api.addApplication({ project, state: 'submitted', startedAt, submittedAt }));
+
+    expect(screen.getByText('7 of 8 min')).toBeOnTheScreen();
+  });
+
   test('shows the position in the queue', async () => {
     const [, second] = addSubmissions(['AAAAAA', 'BBBBBB', 'CCCCCC']);
     await renderSubmission(second);
