@@ -14,7 +14,7 @@ interface ProjectTaskListProps {
 }
 
 export function ProjectTaskList({ tasks }: ProjectTaskListProps): ReactElement {
-  const { t } = useTranslation('provider');
+  const { t } = useTranslation(['provider', 'tasks']);
   const [isExpanded, setIsExpanded] = useState(false);
   const shownTasks = isExpanded ? tasks : tasks.slice(0, COLLAPSED_TASK_COUNT);
 
@@ -25,7 +25,7 @@ export function ProjectTaskList({ tasks }: ProjectTaskListProps): ReactElement {
         <ListItem
           key={id}
           icon={TASK_TYPE_ICONS[type]}
-          title={`${order + 1}. ${prompt}`}
+          title={t('tasks:numberedPrompt', { number: order + 1, prompt })}
           titleLines={3}
           subtitle={required ? getTaskTypeLabel(type) : t('tasks.optional', { type: getTaskTypeLabel(type) })}
         />

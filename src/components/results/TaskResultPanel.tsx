@@ -20,7 +20,7 @@ interface TaskResultPanelProps {
 }
 
 export function TaskResultPanel({ result, onOpenTextAnswers }: TaskResultPanelProps): ReactElement {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'tasks']);
   const { task, answeredCount, skippedCount, distribution, statistics } = result;
 
   function renderSummary(): ReactNode {
@@ -57,7 +57,7 @@ export function TaskResultPanel({ result, onOpenTextAnswers }: TaskResultPanelPr
     <Panel>
       <View style={styles.heading}>
         <AppText variant="itemTitle" role="heading">
-          {`${task.order + 1}. ${task.prompt}`}
+          {t('tasks:numberedPrompt', { number: task.order + 1, prompt: task.prompt })}
         </AppText>
         <AppText variant="secondary" tone="muted">
           {counts.filter(Boolean).join(' · ')}

@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
-import { hasOpenCharge } from '@/utils/hasOpenCharge';
+import { hasOpenCharge } from '@/utils/editor/paymentOutcome';
 
 const POLL_INTERVAL_MS = 2000;
 

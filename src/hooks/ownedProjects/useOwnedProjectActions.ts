@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import type { ToastOptions } from '@/components/ui/Toast';
-import { useDeviceServices } from '@/hooks/device/useDeviceServices';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
+import { useShareProject } from '@/hooks/projects/useShareProject';
 import { getErrorMessage } from '@/services/api/apiErrors';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 
@@ -29,16 +29,11 @@ export function useOwnedProjectActions(
   const { t } = useTranslation('provider');
   const navigation = useRootNavigation();
   const openDestination = useOpenDestination();
-  const { shareLink } = useDeviceServices();
+  const shareProject = useShareProject(project, showToast);
   const duplication = useDuplicateProject(project.id);
 
   function showFailure(message: string): void {
     showToast({ tone: 'danger', message });
-  }
-
-  async function shareProject(): Promise<void> {
-    const result = await shareLink({ title: project.title, path: `projects/${project.id}` });
-    if (result === 'copied') showToast({ message: t('actions.linkCopied') });
   }
 
   function duplicateProject(): void {
@@ -60,7 +55,7 @@ export function useOwnedProjectActions(
     openReviewQueue: () => openDestination({ screen: 'Review', params: { projectId: project.id } }),
     openPaymentPage: (paymentUrl) =>
       void Linking.openURL(paymentUrl).catch(() => showFailure(t('payment.openFailed'))),
-    shareProject: () => void shareProject().catch(() => showFailure(t('actions.shareFailed'))),
+    shareProject,
     duplicateProject,
     isDuplicating: duplication.isPending,
   };

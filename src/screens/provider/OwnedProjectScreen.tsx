@@ -8,14 +8,14 @@ import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
 import { useOwnedProject } from '@/hooks/ownedProjects/useOwnedProject';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { OwnedProjectPage } from './OwnedProjectPage';
+import { OwnedProjectContent } from './ownedProject/OwnedProjectContent';
 
 export function OwnedProjectScreen({ route, navigation }: RootScreenProps<'OwnedProject'>): ReactElement {
   const { projectId } = route.params;
   const query = useOwnedProject(projectId);
   useRefetchOnScreenFocus(query.refetch);
 
-  if (query.data) return <OwnedProjectPage key={projectId} project={query.data} query={query} />;
+  if (query.data) return <OwnedProjectContent key={projectId} project={query.data} query={query} />;
   return (
     <ScreenLayout header={<StackHeader onBack={() => navigation.goBack()} />}>
       {query.isError ? (

@@ -14,7 +14,7 @@ import { useQueuePosition } from '@/hooks/review/useQueuePosition';
 import { useSubmission } from '@/hooks/review/useSubmission';
 import type { RootScreenProps } from '@/navigation/routes';
 
-import { SubmissionFooter } from './SubmissionFooter';
+import { SubmissionFooter } from './review/SubmissionFooter';
 
 export function SubmissionScreen({ route, navigation }: RootScreenProps<'Submission'>): ReactElement {
   const { applicationId, projectId } = route.params;

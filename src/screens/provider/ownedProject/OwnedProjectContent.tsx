@@ -26,13 +26,13 @@ import { type OwnedProjectSheet, OwnedProjectSheets } from './OwnedProjectSheets
 
 const TABS = ['overview', 'results'] as const;
 
-interface OwnedProjectPageProps {
+interface OwnedProjectContentProps {
   project: OwnedProject;
   query: UseQueryResult<OwnedProject>;
 }
 
 /** `OwnedProjectScreen` once its project has loaded. */
-export function OwnedProjectPage({ project, query }: OwnedProjectPageProps): ReactElement {
+export function OwnedProjectContent({ project, query }: OwnedProjectContentProps): ReactElement {
   const { t } = useTranslation(['provider', 'common']);
   const navigation = useRootNavigation();
   const isOnline = useIsOnline();
