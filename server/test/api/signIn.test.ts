@@ -54,6 +54,13 @@ describe('codes', () => {
     expect(await enterCode(getLatestCode().replace(/^\d{3}/, '$& '))).toHaveProperty('token');
   });
 
+  test.each(['maya', 'maya@gmail', 'maya@example.com, sam@example.com'])(
+    'refuses the address %s',
+    async (email) => {
+      expect((await requestCode(email)).body).toMatchObject({ code: 'INVALID_INPUT', field: 'email' });
+    },
+  );
+
   test('refuses a wrong code', async () => {
     await requestCode();
     expect((await enterWrongCodes(1)).code).toBe('WRONG_CODE');

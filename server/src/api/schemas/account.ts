@@ -8,12 +8,15 @@ const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
 export const genderSchema = z.enum(GENDERS).meta({ id: 'Gender' });
 export const payoutAccountStatusSchema = z.enum(PAYOUT_ACCOUNT_STATUSES).meta({ id: 'PayoutAccountStatus' });
 
+const EMAIL_MESSAGE = 'Enter an email address, such as name@example.com.';
+
 const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
   .max(254)
-  .regex(z.regexes.html5Email, 'Enter an email address, such as name@example.com.');
+  .regex(z.regexes.html5Email, EMAIL_MESSAGE)
+  .refine((email) => /@.+\./.test(email), EMAIL_MESSAGE);
 
 const countrySchema = z
   .string()
