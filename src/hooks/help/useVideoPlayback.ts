@@ -14,6 +14,9 @@ interface VideoPlayback {
   startPlayback: () => void;
 }
 
+// Long enough for a seek within data that is already buffered.
+const OFFLINE_TIMEOUT_MS = 1000;
+
 /** Loads `url` and, with `autoplay`, starts it. To load again after a failure, mount the caller again. */
 export function useVideoPlayback(url: string, autoplay: boolean): VideoPlayback {
   const isOnline = useIsOnline();
@@ -24,7 +27,7 @@ export function useVideoPlayback(url: string, autoplay: boolean): VideoPlayback 
   const [status, setStatus] = useState<VideoPlayerStatus>('loading');
   const [hasLoaded, setHasLoaded] = useState(false);
   const [hasStarted, setHasStarted] = useState(false);
-  const [hasStalled, setHasStalled] = useState(false);
+  const [hasFailed, setHasFailed] = useState(false);
 
   function startPlayback(): void {
     player.play();
@@ -33,20 +36,19 @@ export function useVideoPlayback(url: string, autoplay: boolean): VideoPlayback 
 
   useEventListener(player, 'statusChange', (event) => {
     setStatus(event.status);
-    if (event.status !== 'readyToPlay') return;
+    if (event.status === 'error') setHasFailed(true);
+    if (event.status !== 'readyToPlay' || hasFailed) return;
     if (autoplay && !hasStarted) startPlayback();
     setHasLoaded(true);
-    setHasStalled(false);
   });
 
   // A player waits without limit for data that never comes, and reports no error.
   const isWaiting = status === 'loading' || !hasLoaded;
   useEffect(() => {
     if (!isWaiting) return undefined;
-    const timer = setTimeout(() => setHasStalled(true), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => setHasFailed(true), isOnline ? REQUEST_TIMEOUT_MS : OFFLINE_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isWaiting]);
+  }, [isWaiting, isOnline]);
 
-  const hasFailed = status === 'error' || (isWaiting && (hasStalled || !isOnline));
   return { player, hasLoaded, hasStarted, hasFailed, startPlayback };
 }

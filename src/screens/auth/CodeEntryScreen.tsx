@@ -86,7 +86,7 @@ export function CodeEntryScreen({ navigation }: RootScreenProps<'CodeEntry'>): R
         />
         <Button variant="text" label={t('code.changeEmail')} onPress={() => navigation.goBack()} />
       </View>
-      {!isOnline && <OfflineBanner message={t('code.offline')} />}
+      {!isOnline && !signIn.isError && <OfflineBanner message={t('code.offline')} />}
       {signIn.isError && !refusal && (
         <Notice
           tone="danger"

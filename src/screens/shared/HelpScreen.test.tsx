@@ -43,7 +43,7 @@ describe('video', () => {
 
     emitStatus('loading');
 
-    expect(screen.getByText('The video didn’t load')).toBeOnTheScreen();
+    expect(await screen.findByText('The video didn’t load')).toBeOnTheScreen();
   });
 
   test('plays after Retry', async () => {
