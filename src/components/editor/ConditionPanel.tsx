@@ -9,6 +9,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Panel } from '@/components/ui/Panel';
 import { TextField } from '@/components/ui/TextField';
+import { useIsNarrowScreen } from '@/hooks/device/useIsNarrowScreen';
 import type { ConditionField } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
 import { CONDITION_FIELDS, getOperators } from '@/utils/editor/conditionForm';
@@ -36,6 +37,7 @@ export function ConditionPanel({
   onRemove,
 }: ConditionPanelProps): ReactElement {
   const { t } = useTranslation('editor');
+  const isNarrowScreen = useIsNarrowScreen();
   const { field: operator } = useController({ control, name: `conditions.${index}.operator` });
   const {
     field: { ref, value: values, onChange, onBlur },
@@ -43,6 +45,19 @@ export function ConditionPanel({
   } = useController({ control, name: `conditions.${index}.value` });
   const error = fieldState.error?.message ?? refusalMessage;
   const position = index + 1;
+  const operatorField = (
+    <DropdownField
+      hideLabel
+      label={t('condition.operator', { position })}
+      options={getOperators(field).map((value) => ({
+        value,
+        label: t(`condition.operators.${value}`),
+      }))}
+      value={operator.value}
+      onChange={operator.onChange}
+      style={!isNarrowScreen && styles.dropdown}
+    />
+  );
 
   return (
     <Panel style={styles.panel}>
@@ -56,17 +71,7 @@ export function ConditionPanel({
             onChange={onChangeField}
             style={styles.dropdown}
           />
-          <DropdownField
-            hideLabel
-            label={t('condition.operator', { position })}
-            options={getOperators(field).map((value) => ({
-              value,
-              label: t(`condition.operators.${value}`),
-            }))}
-            value={operator.value}
-            onChange={operator.onChange}
-            style={styles.dropdown}
-          />
+          {!isNarrowScreen && operatorField}
         </View>
         <IconButton
           variant="plain"
@@ -75,6 +80,7 @@ export function ConditionPanel({
           onPress={onRemove}
         />
       </View>
+      {isNarrowScreen && operatorField}
       {field === 'age' ? (
         <TextField
           ref={ref}
@@ -99,7 +105,7 @@ export function ConditionPanel({
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.sm, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -spacing.sm },
-  dropdowns: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  dropdown: { flexGrow: 1, flexBasis: 120 },
+  row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
+  dropdowns: { flex: 1, flexDirection: 'row', gap: spacing.sm },
+  dropdown: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export function EditorFooter({ total, action, isOnline }: EditorFooterProps): Re
   const { t } = useTranslation('editor');
   return (
     <ActionFooter direction="row" disabledReason={isOnline ? undefined : t('footer.offline')}>
-      <View accessible style={styles.half}>
+      <View accessible style={styles.total}>
         <AppText variant="secondary" tone="muted">
           {t('footer.total')}
         </AppText>
@@ -26,11 +26,13 @@ export function EditorFooter({ total, action, isOnline }: EditorFooterProps): Re
           {total.status === 'ready' ? formatCents(total.cents) : t(`footer.totals.${total.status}`)}
         </AppText>
       </View>
-      <Button {...action} style={styles.half} />
+      <Button {...action} style={styles.action} />
     </ActionFooter>
   );
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
+  total: { flexGrow: 1 },
+  // It gives way to a long total, which must not wrap.
+  action: { width: '52%', flexShrink: 1 },
 });

@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
+import {
+  Controller,
+  type Control,
+  type FieldPath,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '@/components/ui/TextField';
 import { countCodePoints } from '@/utils/countCodePoints';
@@ -9,6 +15,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<Te
   name: FieldPathByValue<Values, string>;
   /** Only colours the border, for a half-width field whose `FieldPair` shows the message. */
   hideError?: boolean;
+  /** Other fields whose errors a change of this one can resolve. */
+  dependents?: FieldPath<Values>[];
 }
 
 // A counter under every short text would be noise.
@@ -18,6 +26,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   hideError = false,
+  dependents,
   characterLimit = Infinity,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
@@ -25,6 +34,7 @@ export function FormTextField<Values extends FieldValues, Output>({
     <Controller
       control={control}
       name={name}
+      rules={{ deps: dependents }}
       render={({ field, fieldState: { error } }) => (
         <TextField
           {...fieldProps}

@@ -7,6 +7,7 @@ import type { PaymentOutcome } from '@/utils/editor/paymentOutcome';
 
 interface PaymentNoticeProps {
   outcome: PaymentOutcome;
+  /** Given when the notice is shown in the form rather than in the funding sheet. */
   onView?: () => void;
 }
 
@@ -14,12 +15,14 @@ const TONES = { actionRequired: 'warning', pending: 'info', declined: 'danger', 
 
 export function PaymentNotice({ outcome, onView }: PaymentNoticeProps): ReactElement {
   const { t } = useTranslation('editor');
+  const message = t(`funding.outcomes.${outcome}.message`);
+  const warnsOfEditing = onView !== undefined && outcome !== 'declined';
   return (
     <Notice
       tone={TONES[outcome]}
       icon={outcome === 'pending' ? Clock : undefined}
       title={t(`funding.outcomes.${outcome}.title`)}
-      message={t(`funding.outcomes.${outcome}.message`)}
+      message={warnsOfEditing ? `${message} ${t('funding.editingCancels')}` : message}
       action={onView && { label: t('funding.view'), onPress: onView }}
     />
   );

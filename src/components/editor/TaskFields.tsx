@@ -24,13 +24,14 @@ import { FormTextField } from './FormTextField';
 
 interface TaskFieldsProps {
   control: Control<TaskFormValues, unknown, EditorTask>;
+  isNew: boolean;
 }
 
 // The iOS number pads have no minus key.
 const SIGNED_NUMBER_KEYBOARD: KeyboardTypeOptions =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export function TaskFields({ control }: TaskFieldsProps): ReactElement {
+export function TaskFields({ control, isNew }: TaskFieldsProps): ReactElement {
   const { t } = useTranslation('editor');
   const { errors } = useFormState({ control });
   const { field: type } = useController({ control, name: 'type' });
@@ -43,6 +44,7 @@ export function TaskFields({ control }: TaskFieldsProps): ReactElement {
         hideError
         control={control}
         name={name}
+        dependents={['min', 'max']}
         label={label}
         placeholder={t('task.noLimit')}
         keyboardType={limitKind === 'value' ? SIGNED_NUMBER_KEYBOARD : 'number-pad'}
@@ -62,6 +64,7 @@ export function TaskFields({ control }: TaskFieldsProps): ReactElement {
         multiline
         control={control}
         name="prompt"
+        autoFocus={isNew}
         label={t('task.prompt')}
         placeholder={t('task.promptPlaceholder')}
         characterLimit={editorLimits.prompt.max}
@@ -71,6 +74,7 @@ export function TaskFields({ control }: TaskFieldsProps): ReactElement {
           multiline
           control={control}
           name="options"
+          dependents={['min', 'max']}
           label={t('task.options')}
           placeholder={t('task.optionsPlaceholder')}
           hint={

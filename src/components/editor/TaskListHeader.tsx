@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { useIsNarrowScreen } from '@/hooks/device/useIsNarrowScreen';
 import type { ProjectFormControl } from '@/utils/editor/projectForm';
 
 interface TaskListHeaderProps {
@@ -19,13 +20,20 @@ interface TaskListHeaderProps {
 
 export function TaskListHeader({ control, taskCount, onPreview }: TaskListHeaderProps): ReactElement {
   const { t } = useTranslation('editor');
+  const isNarrowScreen = useIsNarrowScreen();
   const error = useFormState({ control, name: 'tasks' }).errors.tasks?.message;
 
   if (taskCount === 0) {
+    const emptyText = { title: t('tasks.emptyTitle'), message: t('tasks.emptyMessage') };
     return (
       <>
         {error !== undefined && <Notice tone="danger" message={error} />}
-        <EmptyState icon={ListChecks} title={t('tasks.emptyTitle')} message={t('tasks.emptyMessage')} />
+        {/* The illustration would push the task types off a small screen. */}
+        {isNarrowScreen ? (
+          <Notice icon={ListChecks} {...emptyText} />
+        ) : (
+          <EmptyState icon={ListChecks} {...emptyText} />
+        )}
       </>
     );
   }

@@ -33,7 +33,7 @@ export function TaskRow({
   onDragStart,
   onMove,
 }: TaskRowProps): ReactElement {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'tasks']);
   const palette = usePalette();
   const summary = [getTaskTypeLabel(task.type), ...describeTask(task)].join(' · ');
   const moveActions = [
@@ -57,7 +57,7 @@ export function TaskRow({
         <IconTile icon={TASK_TYPE_ICONS[task.type]} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
-            {task.prompt}
+            {t('tasks:numberedPrompt', { number: task.order + 1, prompt: task.prompt })}
           </AppText>
           <AppText variant="secondary" tone="muted">
             {summary}

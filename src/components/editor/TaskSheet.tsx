@@ -85,7 +85,7 @@ export function TaskSheet({ taskForm, taskList }: TaskSheetProps): ReactElement 
         </ActionGroup>
       }
     >
-      <TaskFields control={form.control} />
+      <TaskFields control={form.control} isNew={!listedTask} />
       <ConfirmationSheet
         destructive
         visible={isConfirmingDiscard}

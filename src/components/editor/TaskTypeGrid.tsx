@@ -41,7 +41,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: '30%',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 6,
     paddingVertical: spacing.md,
     paddingHorizontal: spacing.xs,

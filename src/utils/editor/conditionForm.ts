@@ -36,6 +36,6 @@ export const conditionFormSchema = z
       return value.length > 0 ? condition : refuseValue(i18n.t(`editor:errors.noValue.${field}`));
     }
     const age = parseInteger(value[0] ?? '', editorLimits.age);
-    if (age === undefined) return refuseValue(getIntegerErrorMessage(editorLimits.age));
+    if (age === undefined) return refuseValue(getIntegerErrorMessage(editorLimits.age, 'age'));
     return { ...condition, value: [String(age)] };
   });

@@ -7,6 +7,8 @@ import { parseNumber } from '@/utils/parseNumber';
 
 import { editorLimits, type Bounds } from './editorLimits';
 
+type IntegerName = 'slots' | 'estMinutes' | 'age' | 'taskLimit';
+
 export function createTextSchema({ min, max }: Bounds, tooShortMessage?: string): z.ZodString {
   return z
     .string()
@@ -22,15 +24,16 @@ export function parseInteger(text: string, { min, max }: Bounds): number | undef
   return isValid ? parsed.value : undefined;
 }
 
-export function getIntegerErrorMessage({ min, max }: Bounds): string {
-  return i18n.t('editor:errors.integerRange', { min: formatCount(min), max: formatCount(max) });
+export function getIntegerErrorMessage({ min, max }: Bounds, name: IntegerName): string {
+  return i18n.t(`editor:errors.integerRange.${name}`, { min: formatCount(min), max: formatCount(max) });
 }
 
-export function createIntegerSchema(bounds: Bounds): z.ZodType<number, string> {
+export function createIntegerSchema(name: 'slots' | 'estMinutes'): z.ZodType<number, string> {
+  const bounds = editorLimits[name];
   return z
     .string()
     .transform((text) => parseInteger(text, bounds))
-    .pipe(z.number(getIntegerErrorMessage(bounds)));
+    .pipe(z.number(getIntegerErrorMessage(bounds, name)));
 }
 
 const { min: minRewardCents, max: maxRewardCents } = editorLimits.rewardCents;

@@ -71,7 +71,9 @@ function parseLimit(
   const isText = type === 'shortText' || type === 'longText';
   const bounds = { min: 1, max: isText ? editorLimits[type].max : Math.max(optionCount, 1) };
   const value = parseInteger(text, bounds);
-  return value === undefined ? { value: null, problem: getIntegerErrorMessage(bounds) } : { value };
+  return value === undefined
+    ? { value: null, problem: getIntegerErrorMessage(bounds, 'taskLimit') }
+    : { value };
 }
 
 const promptSchema = createTextSchema(editorLimits.prompt, i18n.t('editor:errors.noPrompt'));

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import * as taskSummary from '@/utils/editor/describeTask';
 
@@ -60,12 +60,25 @@ test('shows a task’s errors at its fields', async () => {
   expect(screen.getByText('Add at least 2 options, one per line.')).toBeOnTheScreen();
 });
 
+test('clears a reversed range’s error when the maximum is raised', async () => {
+  await renderTasks([]);
+  await pressButton('Add task: Number');
+  typeInto('Lowest number', '10');
+  typeInto('Highest number', '5');
+  await pressButton('Add task');
+  await screen.findByText('The minimum is above the maximum.');
+
+  typeInto('Highest number', '50');
+
+  await waitForElementToBeRemoved(() => screen.queryByText('The minimum is above the maximum.'));
+});
+
 test('edits a task in place', async () => {
   const { getSavedPrompts } = await renderTasks(['First', 'Second']);
   await pressButton('Task 1: First');
   typeInto('Prompt', 'Edited');
   await pressButton('Done');
-  await screen.findByText('Edited');
+  await screen.findByRole('button', { name: 'Task 1: Edited' });
 
   await saveDraft();
 
