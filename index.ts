@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo';
+import { openURL } from 'expo-linking';
 import { createElement } from 'react';
 import { Appearance } from 'react-native';
 
@@ -21,6 +22,7 @@ const deviceServices: DeviceServices = {
   push: expoPushService,
   DatePicker: SystemDatePicker,
   setColorScheme: Appearance.setColorScheme,
+  openUrl: openURL,
   shareFile,
   shareLink,
 };

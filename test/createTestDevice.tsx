@@ -43,6 +43,7 @@ export function createTestDevice() {
     },
     DatePicker: TestDatePicker,
     setColorScheme: jest.fn(),
+    openUrl: jest.fn(async () => true),
     shareFile: jest.fn(async () => undefined),
     shareLink: jest.fn(async () => 'shared'),
   };

@@ -1,6 +1,7 @@
 import type {
   DeviceServices,
   LinkShareResult,
+  PushPermission,
   PushService,
   SharedFile,
   SharedLink,
@@ -18,9 +19,16 @@ const tokenStorage: TokenStorage = {
   deleteToken: () => Promise.resolve().then(() => localStorage.removeItem(TOKEN_KEY)),
 };
 
+/** A screenshot scene stores `denied` to show that state. */
+function readPushPermission(): Promise<PushPermission> {
+  return Promise.resolve(
+    localStorage.getItem('preview.pushPermission') === 'denied' ? 'denied' : 'unavailable',
+  );
+}
+
 const push: PushService = {
-  getPermission: () => Promise.resolve('unavailable'),
-  requestPermission: () => Promise.resolve('unavailable'),
+  getPermission: readPushPermission,
+  requestPermission: readPushPermission,
   getToken: () => Promise.reject(new Error('The browser preview has no push token.')),
   subscribeToReceived: () => () => undefined,
   subscribeToOpened: () => () => undefined,
@@ -47,6 +55,7 @@ export const browserDeviceServices: DeviceServices = {
   push,
   DatePicker: BrowserDatePicker,
   setColorScheme: () => undefined,
+  openUrl: (url) => Promise.resolve(window.open(url, '_blank', 'noopener')),
   shareFile: downloadFile,
   shareLink: copyLink,
 };

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useRecordActiveRole } from '@/hooks/navigation/useActiveRole';
+import { useOpenMyWorkWhenOffline } from '@/hooks/work/useOpenMyWorkWhenOffline';
 import { EarningsScreen } from '@/screens/participant/EarningsScreen';
 import { ExploreScreen } from '@/screens/participant/ExploreScreen';
 import { MyWorkScreen } from '@/screens/participant/MyWorkScreen';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<ParticipantTabParamList>();
 
 export function ParticipantTabs(): ReactElement {
   useRecordActiveRole('participant');
+  useOpenMyWorkWhenOffline();
 
   return (
     <Tab.Navigator screenOptions={getTabOptions} tabBar={renderTabBar}>

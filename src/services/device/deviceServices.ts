@@ -60,6 +60,8 @@ export interface DeviceServices {
   DatePicker: ComponentType<DatePickerProps>;
   /** Makes the keyboard and system dialogs follow the app's theme. `unspecified` follows the phone. */
   setColorScheme: (colorScheme: 'light' | 'dark' | 'unspecified') => void;
+  /** Opens `url` in the system browser or mail app. Rejects when no app handles it. */
+  openUrl: (url: string) => Promise<unknown>;
   shareFile: (file: SharedFile) => Promise<void>;
   shareLink: (link: SharedLink) => Promise<LinkShareResult>;
 }
