@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../core/database.ts';
 import { addMilliseconds, DAY_MS } from '../domain/duration.ts';
 import { LIMITS } from '../domain/limits.ts';
@@ -22,10 +22,18 @@ export interface SlotRequest {
  */
 export async function reserveSlot(
   database: Database,
-  { participant, projectId, consentAccepted, participantCode, now }: SlotRequest,
+  request: SlotRequest,
   requiredFreeSlots: number,
 ): Promise<string | undefined> {
-  const { rows } = await sql<{ id: string }>`
+  const { rows } = await buildSlotReservation(request, requiredFreeSlots).execute(database);
+  return rows[0]?.id;
+}
+
+export function buildSlotReservation(
+  { participant, projectId, consentAccepted, participantCode, now }: SlotRequest,
+  requiredFreeSlots: number,
+): RawBuilder<{ id: string }> {
+  return sql`
     with free_index as (
       select min(candidate) as in_progress_index
       from generate_series(1, ${sql.lit(LIMITS.inProgressApplicationCount)}) as candidate
@@ -58,6 +66,5 @@ export async function reserveSlot(
       )
     from reserved, free_index
     returning id
-  `.execute(database);
-  return rows[0]?.id;
+  `;
 }
