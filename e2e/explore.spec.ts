@@ -24,7 +24,7 @@ test('search matches prefixes in any order, case and accent', async ({ page, api
 
   await searchFor(page, 'BRUL creme');
 
-  await expect(page.getByText('1 open project')).toBeVisible();
+  await expect(page.getByText('1 open project', { exact: true })).toBeVisible();
   await expect(getRows(page, 'Crème brûlée tasting')).toBeVisible();
 });
 

@@ -196,6 +196,21 @@ describe('filters', () => {
   });
 });
 
+test('a failed next page keeps the rows and can be retried', async () => {
+  addTwoProjects();
+  api.database.pageSize = 1;
+  const releaseFirstPage = api.network.holdNextRequest('searchProjects');
+  await openExplore();
+  await waitFor(() => expect(api.network.getRequests('searchProjects')).toHaveLength(1));
+  api.network.failNextRequest('searchProjects', 'timeout');
+  releaseFirstPage();
+  await screen.findByText('We couldn’t load more.');
+
+  await pressButton('Try again');
+
+  await waitFor(() => expect(screen.getAllByText('You qualify')).toHaveLength(2));
+});
+
 describe('without the server', () => {
   beforeEach(addTwoProjects);
 
