@@ -17,6 +17,7 @@ scene('open project', async ({ page, openApp, signInAs, capture }) => {
   await openApp(await signInAs('participant'));
   await openProject(page, 'Sleep habits');
   await capture('eligible');
+  await capture('eligible-end', () => page.getByText('In your time zone').scrollIntoViewIfNeeded());
 
   await pressButton(page, 'Project options');
   await capture('menu');
@@ -67,6 +68,19 @@ scene('applied and long projects', async ({ page, openApp, signInAs, capture }) 
   await pressButton(page, 'Withdraw');
   await expect(page.getByText('Withdraw?')).toBeVisible();
   await capture('withdraw');
+});
+
+scene('long description and conditions', async ({ page, api, openApp, capture }) => {
+  const project = await api.publishProject(await api.createProvider(), {
+    slots: 1,
+    description: 'Tell us what you drink after lunch and how the rest of your day goes. '.repeat(20),
+    conditions: [{ field: 'country', operator: 'in', value: ['US', 'GB', 'CA', 'FR', 'DE', 'NL', 'JP'] }],
+  });
+  const participant = await api.createParticipant();
+  await api.completeProject(participant, project);
+
+  await openApp(participant, { path: `/projects/${project.id}` });
+  await capture('submitted', () => page.getByText('You: United States').scrollIntoViewIfNeeded());
 });
 
 scene('unavailable projects', async ({ page, api, openApp, capture }) => {

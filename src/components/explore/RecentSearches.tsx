@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Divider } from '@/components/ui/Divider';
 import { FilterPill } from '@/components/ui/FilterPill';
 import { PillRow } from '@/components/ui/PillRow';
 import { SectionAction } from '@/components/ui/SectionAction';
@@ -30,6 +31,7 @@ export function RecentSearches({ searches, onSelect, onClear }: RecentSearchesPr
           </View>
         ))}
       </PillRow>
+      <Divider />
     </View>
   );
 }

@@ -67,7 +67,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
       header={
         <StackHeader
           onBack={navigation.goBack}
-          actions={summary && !summary.isOwn && <ProjectMenu project={summary} />}
+          actions={query.data && !query.data.isOwn && <ProjectMenu project={query.data} />}
         />
       }
       footer={

@@ -13,14 +13,14 @@ import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/useToast';
 import { useWithdrawApplication } from '@/hooks/applications/useWithdrawApplication';
-import { useDeviceServices } from '@/hooks/device/useDeviceServices';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useHideProvider } from '@/hooks/projects/useHideProvider';
 import { useReportProject } from '@/hooks/projects/useReportProject';
-import type { ProjectSummary } from '@/services/api/generated/types.gen';
+import { useShareProject } from '@/hooks/projects/useShareProject';
+import type { ProjectDetail } from '@/services/api/generated/types.gen';
 
 interface ProjectMenuProps {
-  project: ProjectSummary;
+  project: ProjectDetail;
 }
 
 /** Project Detail's secondary actions, for a project that is not the viewer's own. */
@@ -28,7 +28,7 @@ export function ProjectMenu({ project }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation('project');
   const navigation = useRootNavigation();
   const showToast = useToast();
-  const { shareLink } = useDeviceServices();
+  const shareProject = useShareProject(project, showToast);
   const [isOpen, setIsOpen] = useState(false);
   const { providerName } = project;
 
@@ -41,13 +41,8 @@ export function ProjectMenu({ project }: ProjectMenuProps): ReactElement {
     navigation.goBack();
   });
 
-  async function shareProject(): Promise<void> {
-    const result = await shareLink({ title: project.title, path: `projects/${project.id}` });
-    if (result === 'copied') showToast({ message: t('menu.linkCopied') });
-  }
-
   const actions: MenuAction[] = [
-    { label: t('menu.share'), icon: Share, onPress: () => void shareProject() },
+    { label: t('menu.share'), icon: Share, onPress: shareProject },
     { label: t('menu.report'), icon: Flag, onPress: report.openSheet },
     { label: t('menu.hide'), icon: EyeOff, onPress: hiding.openSheet },
   ];
