@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FundingSummary } from '@/components/editor/FundingSummary';
 import { ConditionList } from '@/components/eligibility/ConditionList';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListGroup';
@@ -12,7 +13,6 @@ import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { formatFullDate } from '@/utils/formatDate';
 import { formatMinutes } from '@/utils/formatDuration';
 
-import { DraftCostPanel } from './DraftCostPanel';
 import { MoneyStatementPanel } from './MoneyStatementPanel';
 import { ProjectStatusNotice } from './ProjectStatusNotice';
 import { ProjectTaskList } from './ProjectTaskList';
@@ -33,7 +33,7 @@ export function ProjectOverview({ project, onPreviewTasks }: ProjectOverviewProp
       {project.state === 'draft' ? (
         <>
           <SectionLabel label={t('money.quoteTitle')} />
-          <DraftCostPanel quote={project.quote} />
+          <FundingSummary quote={project.quote} />
         </>
       ) : (
         <>
