@@ -44,8 +44,8 @@ function downloadFile({ fileName, mimeType, content }: SharedFile): Promise<void
   return Promise.resolve();
 }
 
-async function copyLink({ path }: SharedLink): Promise<LinkShareResult> {
-  await navigator.clipboard.writeText(new URL(path, location.origin).href);
+async function copyLink({ url }: SharedLink): Promise<LinkShareResult> {
+  await navigator.clipboard.writeText(url);
   return 'copied';
 }
 

@@ -5,7 +5,7 @@ import { useDeviceServices } from '@/hooks/device/useDeviceServices';
 
 /** Returns a function that shares the link at which participants open `project`. */
 export function useShareProject(
-  project: { id: string; title: string },
+  project: { title: string; shareUrl: string },
   showToast: (toast: ToastOptions) => void,
 ): () => void {
   const { t } = useTranslation('provider');
@@ -13,7 +13,7 @@ export function useShareProject(
 
   async function shareProject(): Promise<void> {
     try {
-      const result = await shareLink({ title: project.title, path: `projects/${project.id}` });
+      const result = await shareLink({ title: project.title, url: project.shareUrl });
       if (result === 'copied') showToast({ message: t('actions.linkCopied') });
     } catch {
       showToast({ tone: 'danger', message: t('actions.shareFailed') });

@@ -63,7 +63,7 @@ describe('overview', () => {
 
     expect(app.device.shareLink).toHaveBeenCalledWith({
       title: 'Sleep habits',
-      path: `projects/${project.id}`,
+      url: `https://tuppence.example/open/projects/${project.id}`,
     });
   });
 

@@ -45,8 +45,7 @@ export interface SharedFile {
 
 export interface SharedLink {
   title: string;
-  /** A deep link path, such as `projects/ID`. */
-  path: string;
+  url: string;
 }
 
 export type LinkShareResult = 'shared' | 'copied' | 'dismissed';

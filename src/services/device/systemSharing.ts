@@ -1,5 +1,4 @@
 import { File, Paths } from 'expo-file-system';
-import { createURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
@@ -12,8 +11,8 @@ export async function shareFile({ fileName, mimeType, content }: SharedFile): Pr
   await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
 }
 
-export async function shareLink({ title, path }: SharedLink): Promise<LinkShareResult> {
+export async function shareLink({ title, url }: SharedLink): Promise<LinkShareResult> {
   // Android ignores the `url` field, so the link is part of `message`.
-  const { action } = await Share.share({ title, message: `${title}\n${createURL(path)}` });
+  const { action } = await Share.share({ title, message: `${title}\n${url}` });
   return action === Share.sharedAction ? 'shared' : 'dismissed';
 }
