@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { expect, test } from './support/fixtures';
+import { ProjectEditorPage } from './support/ProjectEditorPage';
+import { createEmailAddress } from './support/sampleData';
+import { signInThroughScreens } from './support/signInThroughScreens';
+import { getAnswerField, getButton } from './support/taskRunner';
+
+const PROJECT_TITLE = 'Bicycle parking at stations';
+
+async function chooseRole(page: Page, role: RegExp, name: string) {
+  await page.getByRole('checkbox', { name: role }).click();
+  await page.getByRole('textbox', { name: /name/i }).fill(name);
+  await page.getByRole('button', { name: /^(Continue|Finish)$/ }).click();
+}
+
+test('two new accounts go from a funded project to a paid reward', async ({
+  page: providerPage,
+  mailbox,
+  openApp,
+  openAppOnOtherPhone,
+}) => {
+  // This one test crosses every main screen, on two phones.
+  test.slow();
+  await openApp(null);
+  const participantPage = await openAppOnOtherPhone(null);
+
+  await test.step('the provider signs up', async () => {
+    await signInThroughScreens(providerPage, mailbox, createEmailAddress());
+    await chooseRole(providerPage, /^Provider/, 'Urban Mobility Group');
+  });
+
+  await test.step('the provider builds and funds a project', async () => {
+    const editor = new ProjectEditorPage(providerPage);
+    await editor.openNewProject();
+    await editor.fillDetails({ title: PROJECT_TITLE, reward: '2.00', slots: '10' });
+    await editor.showSection('Tasks');
+    await editor.addTask('Single choice', 'Do you cycle to the station?', ['Yes', 'No']);
+    await editor.addTask('Short text', 'What would make parking easier?');
+    await editor.startPublishing();
+    const checkout = await editor.openCheckout();
+    await getButton(checkout, 'Pay $21.00').click();
+    await checkout.close();
+    await expect(providerPage.getByText('Your project is published.')).toBeVisible();
+  });
+
+  await test.step('the participant signs up and sets up payouts', async () => {
+    await signInThroughScreens(participantPage, mailbox, createEmailAddress());
+    await chooseRole(participantPage, /^Participant/, 'Maya Okafor');
+    await getButton(participantPage, 'Skip for now').click();
+    await participantPage.getByRole('tab', { name: 'Earnings' }).click();
+    await getButton(participantPage, 'Set up payouts').click();
+    await getButton(participantPage, 'Use this account').click();
+    await participantPage.waitForURL('**/open/earnings');
+    await participantPage.goto('/');
+  });
+
+  await test.step('the participant finds and completes the project', async () => {
+    await participantPage.getByRole('searchbox').fill('bicycle park');
+    await participantPage.getByRole('button', { name: PROJECT_TITLE }).click();
+    await getButton(participantPage, 'Apply').click();
+    await participantPage.getByRole('radio', { name: 'Yes' }).click();
+    await getButton(participantPage, 'Next').click();
+    await getAnswerField(participantPage).fill('A roof over the racks');
+    await getButton(participantPage, 'Review answers').click();
+    await getButton(participantPage, 'Submit').click();
+    await getButton(participantPage, 'Done').click();
+  });
+
+  await test.step('the provider reads and approves the submission', async () => {
+    await providerPage.goto('/review');
+    await providerPage.getByRole('button', { name: /^Participant / }).click();
+    await expect(providerPage.getByText('A roof over the racks')).toBeVisible();
+    await getButton(providerPage, 'Approve and pay $2.00').click();
+    await providerPage.getByRole('dialog').getByRole('button', { name: 'Approve', exact: true }).click();
+    await expect(providerPage.getByText('You’re all caught up.')).toBeVisible();
+  });
+
+  await participantPage.getByRole('tab', { name: 'Earnings' }).click();
+  const payout = participantPage.getByRole('button', { name: `${PROJECT_TITLE}, $2.00, Paid` });
+  await expect(payout).toContainText('+$2.00');
+});
