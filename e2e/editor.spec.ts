@@ -9,6 +9,10 @@ const test = baseTest.extend<{ editor: ProjectEditorPage; provider: TestUser }>(
   provider: async ({ api }, provide) => provide(await api.createProvider()),
 });
 
+function createRatingTasks(prompts: string[]) {
+  return prompts.map((prompt) => ({ type: 'rating' as const, prompt, required: true }));
+}
+
 async function listProjectStates({ client }: TestUser) {
   return (await listOwnedProjects({ client })).data.items.map((project) => project.state);
 }
@@ -71,17 +75,13 @@ test('an unsaved project survives a restart', async ({ page, openApp, editor, pr
 });
 
 test('dragging a task saves the new order', async ({ page, api, openApp, editor, provider }) => {
-  const tasks = ['First', 'Second', 'Third'].map((prompt) => ({
-    type: 'rating' as const,
-    prompt,
-    required: true,
-  }));
+  const tasks = createRatingTasks(['First', 'Second', 'Third']);
   const { id, title } = await api.createDraft(provider, { tasks });
   await openApp(provider);
   await editor.openDraft(title);
   await editor.showSection('Tasks');
 
-  await editor.startDrag(0, 150);
+  await editor.startDrag('First', 150);
   await page.mouse.up();
   await expect(editor.getButton('Task 3: First')).toBeVisible();
   await editor.getButton('Save').click();
@@ -89,6 +89,20 @@ test('dragging a task saves the new order', async ({ page, api, openApp, editor,
 
   const { data: saved } = await getOwnedProject({ client: provider.client, path: { id } });
   expect(saved.tasks.map((task) => task.prompt)).toEqual(['Second', 'Third', 'First']);
+});
+
+test('dragging works at the end of a long list', async ({ page, api, openApp, editor, provider }) => {
+  const prompts = Array.from({ length: 100 }, (_, index) => `Question ${index + 1}`);
+  const { title } = await api.createDraft(provider, { tasks: createRatingTasks(prompts) });
+  await openApp(provider);
+  await editor.openDraft(title);
+  await editor.showSection('Tasks');
+  await editor.scrollToTask('Question 100');
+
+  await editor.startDrag('Question 100', -150);
+  await page.mouse.up();
+
+  await expect(editor.getButton('Task 98: Question 100')).toBeVisible();
 });
 
 test('the server’s refusal of impossible conditions shows while editing', async ({

@@ -4,8 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { App } from '@/App';
 import type { AppEnvironment } from '@/hooks/session/useAppStartup';
 
+import { installPhoneMeasureLayout } from './installPhoneMeasureLayout';
+
 /** Runs the app in a phone-width column at the centre of the browser window. */
 export function registerPreview(environment: AppEnvironment): void {
+  installPhoneMeasureLayout();
   registerRootComponent(() => (
     <View style={styles.window}>
       <View style={styles.column}>

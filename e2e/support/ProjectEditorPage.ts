@@ -22,6 +22,10 @@ export class ProjectEditorPage {
     return this.getButton(/^Task \d+:/);
   }
 
+  getTaskRow(prompt: string): Locator {
+    return this.getButton(new RegExp(`^Task \\d+: ${prompt}$`));
+  }
+
   async openNewProject(): Promise<void> {
     await this.getButton('New project').first().click();
   }
@@ -55,12 +59,21 @@ export class ProjectEditorPage {
     await expect(this.page.getByRole('dialog')).toBeHidden();
   }
 
+  /** The list renders only the rows near the screen, so this scrolls until the row exists. */
+  async scrollToTask(prompt: string): Promise<void> {
+    await this.getTaskRows().first().hover();
+    await expect(async () => {
+      await this.page.mouse.wheel(0, 3000);
+      await expect(this.getTaskRow(prompt)).toBeInViewport({ timeout: 250 });
+    }).toPass({ intervals: [0] });
+  }
+
   /** Drags a task by its handle and keeps the mouse button down. */
-  async startDrag(taskIndex: number, distance: number): Promise<void> {
-    const handle = this.page.getByTestId('drag-handle').nth(taskIndex);
+  async startDrag(prompt: string, distance: number): Promise<void> {
+    const handle = this.getTaskRow(prompt).locator('..').getByTestId('drag-handle');
     await handle.hover();
     const box = await handle.boundingBox();
-    if (!box) throw new Error(`The drag handle is not visible: taskIndex=${taskIndex}`);
+    if (!box) throw new Error(`The drag handle is not visible: prompt=${prompt}`);
 
     await this.page.mouse.down();
     // The row tilts once the list has picked it up.

@@ -111,6 +111,14 @@ scene('tasks', async ({ page, openDraft, editor, capture }) => {
   await capture('task-errors');
 });
 
+scene('preview', async ({ page, openDraft, editor, capture }) => {
+  await openDraft();
+  await editor.showSection('Tasks');
+  await editor.getButton('Preview').click();
+  await page.getByText('Task 1 of 3').waitFor();
+  await capture('preview');
+});
+
 scene('long content', async ({ page, openDraft, editor, capture }) => {
   const tasks = Array.from({ length: 100 }, (_, index) => ({
     type: 'longText' as const,
@@ -164,16 +172,28 @@ scene('published project', async ({ page, api, openApp, editor, capture }) => {
   await capture('published');
 });
 
-scene('loading and error', async ({ page, api, openApp, editor, capture }) => {
-  const provider = await api.createProvider();
-  const { id } = await api.createDraft(provider);
-  const restoreRequests = await stallRequests(page, '/me/projects/*');
-  await openApp(provider, { path: `/my-projects/${id}/payment` });
-  await editor.getButton('Close').waitFor();
-  await capture('loading');
-  await restoreRequests();
-  await failRequests(page, '/me/projects/*');
-  await page.reload();
-  await editor.getButton('Try again').waitFor();
-  await capture('error');
+scene('pending payment', async ({ page, payments, openDraft, editor, capture }) => {
+  await openDraft();
+  await editor.startPublishing();
+  await payments.setFaults({ refuseRequest: 1 });
+  await editor.getButton(/^Pay /).click();
+  await page.getByText('Confirming your payment').waitFor();
+  await capture('payment-pending');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await editor.showSection('Details');
+  await capture('details-payment-pending');
 });
+
+for (const [name, interceptRequests, buttonName] of [
+  ['loading', stallRequests, 'Close'],
+  ['error', failRequests, 'Try again'],
+] as const) {
+  scene(name, async ({ page, api, openApp, editor, capture }) => {
+    const provider = await api.createProvider();
+    const { id } = await api.createDraft(provider);
+    await interceptRequests(page, '/me/projects/*');
+    await openApp(provider, { path: `/my-projects/${id}/payment` });
+    await editor.getButton(buttonName).waitFor();
+    await capture(name);
+  });
+}

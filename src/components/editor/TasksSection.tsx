@@ -25,7 +25,7 @@ interface TasksSectionProps {
 
 // The drag gesture starts after 1 point, before scrolling would. Limiting it to the column of the
 // handles leaves the rest of the list free to scroll.
-const DRAG_AREA = { right: -sizes.screenPadding, width: DRAG_HANDLE_WIDTH };
+const DRAG_AREA = { right: -sizes.screenPadding, width: DRAG_HANDLE_WIDTH + spacing.sm };
 
 export function TasksSection({
   tasks,

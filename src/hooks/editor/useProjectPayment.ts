@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { Linking } from 'react-native';
 
+import { useDeviceServices } from '@/hooks/device/useDeviceServices';
 import { i18n } from '@/i18n/i18n';
 import { getRefusal } from '@/services/api/apiErrors';
 import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
@@ -20,8 +20,9 @@ interface ProjectPayment {
 /** Pays for the revision on screen. Paying again is safe: the server reuses that revision's open charge. */
 export function useProjectPayment(project: OwnedProject): ProjectPayment {
   const queryClient = useQueryClient();
+  const { openUrl } = useDeviceServices();
   const path = { id: project.id };
-  const checkout = useMutation({ mutationFn: (url: string) => Linking.openURL(url) });
+  const checkout = useMutation({ mutationFn: (url: string) => openUrl(url) });
   const payment = useMutation({
     mutationFn: async () => (await publishProject({ path, body: { revision: project.revision } })).data,
     onMutate: () => checkout.reset(),

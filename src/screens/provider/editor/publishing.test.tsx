@@ -1,12 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { parseDeepLink } from '@/navigation/parseDeepLink';
 
 import { renderEditor, showSection, typeInto, waitForRoute } from '../../../../test/editorActions';
 import { pressButton } from '../../../../test/pressButton';
-
-const openURL = jest.spyOn(Linking, 'openURL');
 
 const PAY_BUTTON = 'Pay $21.00 and publish';
 
@@ -30,8 +27,6 @@ async function startCheckout() {
   await screen.findByText('Payment not finished');
   return editor;
 }
-
-beforeEach(() => openURL.mockReset().mockResolvedValue(true));
 
 describe('Publish', () => {
   test('needs a task', async () => {
@@ -154,15 +149,16 @@ describe('payment', () => {
 
 describe('checkout page', () => {
   test('opens in the browser', async () => {
-    const { api } = await startCheckout();
+    const { api, app } = await startCheckout();
 
-    await waitFor(() => expect(openURL).toHaveBeenCalledWith(api.database.payments.checkoutUrl));
+    await waitFor(() => expect(app.device.openUrl).toHaveBeenCalledWith(api.database.payments.checkoutUrl));
   });
 
   test('says so when no browser opens', async () => {
-    openURL.mockRejectedValue(new Error('No activity found'));
+    const { app } = await renderFunding('actionRequired');
+    app.device.openUrl.mockRejectedValue(new Error('No activity found'));
 
-    await startCheckout();
+    await pressButton(PAY_BUTTON);
 
     expect(await screen.findByText(/couldn’t open the checkout page/)).toBeOnTheScreen();
   });
