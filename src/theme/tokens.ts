@@ -4,7 +4,7 @@ export const radii = { badge: 5, control: 12, panel: 12, highlightPanel: 16, she
 
 export const sizes = { minimumTouchTarget: 44, button: 52, input: 48, screenPadding: 20 };
 
-export const motionMs = { press: 150, transition: 250, success: 400 };
+export const motionMs = { press: 150, transition: 250 };
 
 /** Caps the system text size for labels in fixed-width chrome, such as tabs and chart columns. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -49,7 +49,7 @@ describe('content', () => {
   test('names the attributes that the provider will see', async () => {
     await openProject(api.addProject({ conditions: [IS_OVER_21, LIVES_IN_US] }));
 
-    expect(screen.getByText(/Your answers and your age and country/)).toBeOnTheScreen();
+    expect(screen.getByText(/Your answers, plus your age and country/)).toBeOnTheScreen();
   });
 
   test.each([
