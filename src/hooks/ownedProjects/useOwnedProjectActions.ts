@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import type { ToastOptions } from '@/components/ui/Toast';
+import { useDeviceServices } from '@/hooks/device/useDeviceServices';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useShareProject } from '@/hooks/projects/useShareProject';
@@ -29,6 +29,7 @@ export function useOwnedProjectActions(
   const { t } = useTranslation('provider');
   const navigation = useRootNavigation();
   const openDestination = useOpenDestination();
+  const { openUrl } = useDeviceServices();
   const shareProject = useShareProject(project, showToast);
   const duplication = useDuplicateProject(project.id);
 
@@ -54,7 +55,7 @@ export function useOwnedProjectActions(
     previewTasks: () => navigation.navigate('TaskPreview', { tasks: project.tasks }),
     openReviewQueue: () => openDestination({ screen: 'Review', params: { projectId: project.id } }),
     openPaymentPage: (paymentUrl) =>
-      void Linking.openURL(paymentUrl).catch(() => showFailure(t('payment.openFailed'))),
+      void openUrl(paymentUrl).catch(() => showFailure(t('payment.openFailed'))),
     shareProject,
     duplicateProject,
     isDuplicating: duplication.isPending,

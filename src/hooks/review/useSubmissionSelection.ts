@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useAndroidBackHandler } from '@/hooks/navigation/useAndroidBackHandler';
 import type { SubmissionSummary } from '@/services/api/generated/types.gen';
 
 interface SubmissionSelection {
@@ -15,6 +16,12 @@ interface SubmissionSelection {
 
 export function useSubmissionSelection(submissions: readonly SubmissionSummary[]): SubmissionSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
+  const isSelecting = selectedIds !== null && submissions.length > 0;
+  useAndroidBackHandler(endSelection, { enabled: isSelecting });
+
+  function endSelection(): void {
+    setSelectedIds(null);
+  }
 
   function toggleSubmission(applicationId: string): void {
     setSelectedIds((currentIds) => {
@@ -25,10 +32,10 @@ export function useSubmissionSelection(submissions: readonly SubmissionSummary[]
   }
 
   return {
-    selectedIds: submissions.length > 0 ? selectedIds : null,
+    selectedIds: isSelecting ? selectedIds : null,
     selectedSubmissions: submissions.filter(({ id }) => selectedIds?.has(id)),
     startSelection: () => setSelectedIds(new Set()),
-    endSelection: () => setSelectedIds(null),
+    endSelection,
     toggleSubmission,
   };
 }

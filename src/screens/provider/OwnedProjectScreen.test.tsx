@@ -1,5 +1,4 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { pressButton } from '../../../test/pressButton';
@@ -172,12 +171,11 @@ describe('drafts', () => {
   });
 
   test('reopens an unfinished checkout', async () => {
-    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
-    await renderProject(addDraft({ paymentStatus: 'actionRequired' }));
+    const app = await renderProject(addDraft({ paymentStatus: 'actionRequired' }));
 
     await pressButton('Open payment page');
 
-    expect(openUrl).toHaveBeenCalledWith(api.database.payments.checkoutUrl);
+    expect(app.device.openUrl).toHaveBeenCalledWith(api.database.payments.checkoutUrl);
   });
 
   test('follows a pending payment until the project is published', async () => {

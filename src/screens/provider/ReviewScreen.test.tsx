@@ -71,6 +71,18 @@ describe('queue', () => {
     expect(await screen.findByText(/1 submission will be approved automatically/)).toBeOnTheScreen();
   });
 
+  test('offers a retry when only the counts fail to load', async () => {
+    addSubmission(api.addProject({ provider }), 'AAAAAA');
+    api.network.failRequests('getReviewSummary', 'timeout');
+    await renderQueue();
+    await screen.findByText('Participant AAAAAA');
+    api.network.clearFault('getReviewSummary');
+
+    await pressButton('Try again');
+
+    expect(await screen.findByText('1 waiting')).toBeOnTheScreen();
+  });
+
   test('filters by project', async () => {
     addSubmission(api.addProject({ provider, title: 'Sleep habits' }), 'AAAAAA');
     addSubmission(api.addProject({ provider, title: 'Coffee choices' }), 'BBBBBB');

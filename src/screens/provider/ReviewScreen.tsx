@@ -49,7 +49,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
     showToast({ message: describeApproval(total) });
     selection.endSelection();
   });
-  useRefetchOnScreenFocus(queue.refetch);
+  useRefetchOnScreenFocus(queue.query.refetch);
 
   const isSelecting = selection.selectedIds !== null;
   const hasProjects = queue.projects.length > 0;
@@ -106,7 +106,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
         layout="grouped"
         query={queue.query}
         items={queue.items}
-        onRefresh={queue.refetch}
+
         header={
           hasProjects &&
           submissions.length > 0 && (

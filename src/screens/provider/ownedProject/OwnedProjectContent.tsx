@@ -72,7 +72,7 @@ export function OwnedProjectContent({ project, query }: OwnedProjectContentProps
 
   const listHeader = (
     <>
-      <StaleDataNotice query={query} onRetry={refetchAll} />
+      <StaleDataNotice query={isShowingResults ? resultsQuery : query} onRetry={refetchAll} />
       <OwnedProjectHeading project={project} />
       {project.state !== 'draft' && (
         <SegmentedControl
