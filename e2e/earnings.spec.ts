@@ -1,3 +1,4 @@
+import { findAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 
 const PROJECT_TITLE = 'Caffeine and afternoon focus';
@@ -81,4 +82,26 @@ test('Retry pays a failed payout', async ({ page, api, payments, openApp }) => {
   await page.getByRole('button', { name: 'Retry the payout' }).click();
 
   await expect(getPayoutRow(page, 'Paid')).toContainText('+$2.00');
+});
+
+test('the notice about a failed payout scrolls to it', async ({ page, api, payments, openApp }) => {
+  const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: true });
+  await payments.setFaults({ failTransfer: 1 });
+  await api.approveApplication(provider, application);
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(participant, { path: '/earnings' });
+
+  await page.getByRole('button', { name: 'Show me' }).click();
+
+  await expect(page.getByRole('button', { name: 'Retry the payout' })).toBeInViewport({ ratio: 1 });
+});
+
+test('Earnings has no serious accessibility finding', async ({ page, api, openApp }) => {
+  const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: false });
+  await api.approveApplication(provider, application);
+
+  await openApp(participant, { path: '/earnings' });
+  await expect(getPayoutRow(page, 'Pending')).toBeVisible();
+
+  expect(await findAccessibilityViolations(page)).toEqual([]);
 });

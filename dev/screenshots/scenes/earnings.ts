@@ -32,7 +32,9 @@ scene('earnings history', async ({ page, signInAs, openApp, capture }) => {
   await openApp(await signInAs('participant'), EARNINGS);
   await expect(getPayoutRows(page, 'Paid').first()).toBeAttached();
   await capture('history');
-  await capture('history-scrolled', () => getPayoutRows(page, 'Paid').nth(4).scrollIntoViewIfNeeded());
+  await capture('history-chart', () =>
+    page.getByRole('heading', { name: 'Payouts' }).scrollIntoViewIfNeeded(),
+  );
 });
 
 scene('earnings without a payout account', async ({ page, api, openApp, capture }) => {
@@ -52,7 +54,7 @@ scene('earnings without a payout account', async ({ page, api, openApp, capture 
   await capture('pending-account');
 
   await goOffline(page);
-  await expect(page.getByText('Offline.', { exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Set up payouts' })).toBeDisabled();
   await capture('offline');
 });
 

@@ -56,7 +56,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           </AppText>
           {!isRead && <View style={[styles.unreadDot, { backgroundColor: palette.accent }]} />}
         </View>
-        <AppText variant="note" tone="muted" numberOfLines={4}>
+        <AppText variant="note" tone="muted">
           {body}
         </AppText>
         <AppText variant="mono" tone={isRead ? 'muted' : 'accent'} style={styles.time}>
@@ -70,8 +70,8 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
   title: { flex: 1 },
-  unreadDot: { width: 8, height: 8, borderRadius: radii.pill },
+  unreadDot: { width: 8, height: 8, marginTop: spacing.sm, borderRadius: radii.pill },
   time: { marginTop: spacing.xs },
 });

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Landmark from 'lucide-react-native/icons/landmark';
 import type { ReactElement } from 'react';
@@ -38,7 +37,7 @@ export function PayoutAccountPanel({
           leading={<IconTile icon={Landmark} tone="success" />}
           title={t('account.title')}
           subtitle={t('account.activeMessage')}
-          trailing={<StatusBadge label={t('account.active')} tone="success" icon={Check} />}
+          trailing={<StatusBadge label={t('account.active')} tone="success" />}
         />
       </ListGroup>
     );

@@ -27,8 +27,11 @@ function formatColumnDate(week: EarningsWeek, previousWeek: EarningsWeek | undef
   return isSameMonth ? String(startDate.getDate()) : formatDate(startDate);
 }
 
-export function WeeklyEarningsChart({ weeks }: WeeklyEarningsChartProps): ReactElement {
+/** Renders nothing until there is an earlier week to compare the current one with. */
+export function WeeklyEarningsChart({ weeks }: WeeklyEarningsChartProps): ReactElement | null {
   const { t } = useTranslation('earnings');
+  if (weeks.slice(0, -1).every((week) => week.amountCents === 0)) return null;
+
   const columns = weeks.map((week, index): ChartColumn => ({
     value: week.amountCents,
     valueLabel: formatColumnAmount(week.amountCents),

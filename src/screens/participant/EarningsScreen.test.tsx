@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { subWeeks } from 'date-fns';
 import { openURL } from 'expo-linking';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
@@ -41,13 +42,13 @@ describe('totals', () => {
 
   test('describes each of six weeks to a screen reader', async () => {
     const { api, participant } = createParticipant('active');
-    api.addPayout({ participant, amountCents: 12_345 });
+    api.addPayout({ participant, amountCents: 12_345, createdAt: subWeeks(Date.now(), 1).toISOString() });
 
     await renderEarnings(api, participant);
 
     const columns = await screen.findAllByRole('img', { name: /^Week of/ });
     expect(columns).toHaveLength(6);
-    expect(columns[5]).toHaveAccessibleName(/: \$123\.45$/);
+    expect(columns[4]).toHaveAccessibleName(/: \$123\.45$/);
   });
 
   test('shows an error instead of zero when the totals fail, and loads them on retry', async () => {
