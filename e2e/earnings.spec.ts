@@ -17,6 +17,15 @@ async function approveInReview(page, { participantCode }) {
   await expect(page.getByText('You’re all caught up.')).toBeVisible();
 }
 
+async function visitOnboarding(page, buttonName) {
+  const browserTabPromise = page.context().waitForEvent('page');
+  await page.getByRole('button', { name: 'Set up payouts' }).click();
+  const browserTab = await browserTabPromise;
+  await browserTab.getByRole('button', { name: buttonName }).click();
+  await browserTab.waitForURL('**/open/earnings');
+  await browserTab.close();
+}
+
 function getPayoutRow(page, status) {
   return page.getByRole('button', { name: `${PROJECT_TITLE}, $2.00, ${status}` });
 }
@@ -47,10 +56,7 @@ test('acceptance check 9: an approval without a payout account stays pending unt
   await openApp(participant, { path: '/earnings' });
   await expect(getPayoutRow(page, 'Pending')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Set up payouts' }).click();
-  await page.getByRole('button', { name: 'Use this account' }).click();
-  await page.waitForURL('**/open/earnings');
-  await page.goto('/earnings');
+  await visitOnboarding(page, 'Use this account');
 
   await expect(getPayoutRow(page, 'Paid')).toContainText('+$2.00');
   await expect(page.getByText('Rewards are sent on approval')).toBeVisible();
@@ -60,10 +66,7 @@ test('a pending payout turns paid while Earnings stays open', async ({ page, api
   const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: false });
   await api.approveApplication(provider, application);
   await openApp(participant, { path: '/earnings' });
-  await page.getByRole('button', { name: 'Set up payouts' }).click();
-  await page.getByRole('button', { name: 'Finish later' }).click();
-  await page.waitForURL('**/open/earnings');
-  await page.goto('/earnings');
+  await visitOnboarding(page, 'Finish later');
   await expect(page.getByText('Payout account pending')).toBeVisible();
 
   await api.activatePayouts(participant);

@@ -57,8 +57,8 @@ function addHistory(api: FakeApi, participant: User, provider: User): void {
 
 /** Adds the accounts and projects of `npm run dev:fake`. */
 export function addSampleData(api: FakeApi): void {
-  // No page serves onboarding here, so it completes at once, and its URL leaves the preview loaded.
-  Object.assign(api.database.payments, { onboardingOutcome: 'active', onboardingUrl: '#payouts' });
+  // No page serves onboarding here, so it completes at once, and its URL opens a blank tab.
+  Object.assign(api.database.payments, { onboardingOutcome: 'active', onboardingUrl: 'about:blank' });
 
   const participant = api.addUser({ email: 'participant@example.com' });
   const provider = api.addProvider({ email: 'provider@example.com' });

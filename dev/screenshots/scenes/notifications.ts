@@ -33,6 +33,17 @@ scene('notifications empty, and settings', async ({ page, api, openApp, capture 
   await capture('settings-offline');
 });
 
+for (const permission of ['denied', 'undetermined']) {
+  scene(`notification settings with permission ${permission}`, async ({ page, api, openApp, capture }) => {
+    await openApp(await api.createParticipant());
+    await page.evaluate((value) => localStorage.setItem('preview.pushPermission', value), permission);
+    await page.reload();
+    await openNotifications(page);
+    await page.getByRole('button', { name: 'Notification settings' }).click();
+    await capture(`settings-${permission}`);
+  });
+}
+
 for (const [state, interceptRequests] of Object.entries({ loading: stallRequests, error: failRequests })) {
   scene(`notifications ${state}`, async ({ page, api, openApp, capture }) => {
     await interceptRequests(page, '/me/notifications');

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { isAxiosError } from 'axios';
-import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
+import { useDeviceServices } from '@/hooks/device/useDeviceServices';
 import { getErrorMessage } from '@/services/api/apiErrors';
 import { startPayoutOnboarding } from '@/services/api/generated/sdk.gen';
 
@@ -15,10 +15,11 @@ export interface PayoutOnboarding {
 /** Opens the payment service's page in the system browser. Queries refetch when the user comes back. */
 export function usePayoutOnboarding(): PayoutOnboarding {
   const { t } = useTranslation('earnings');
+  const { openUrl } = useDeviceServices();
   const { mutate, isPending, error } = useMutation({
     mutationFn: async () => {
       const { data } = await startPayoutOnboarding();
-      await openURL(data.url);
+      await openUrl(data.url);
     },
     meta: { invalidates: ['getEarnings', 'getCurrentUser'] },
   });
