@@ -11,7 +11,6 @@ jest.mock(
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('expo-video', () => jest.requireActual('./mocks/expoVideo'));
 jest.mock('zustand', () => jest.requireActual('./mocks/zustand'));
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 // Jest has no layout engine, and FlashList renders no rows in a zero-sized window.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
