@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+import { Keyboard, ScrollView, TextInput, type HostInstance, type ScrollViewProps } from 'react-native';
 
 interface InputScrollViewProps extends Omit<ScrollViewProps, 'onScroll'> {
   ref?: Ref<ScrollView | null>;
@@ -7,6 +7,11 @@ interface InputScrollViewProps extends Omit<ScrollViewProps, 'onScroll'> {
 
 // Leaves room for the field's error or counter.
 const INPUT_BOTTOM_MARGIN = 40;
+
+/** React Native's declared return type omits the null that it returns when nothing is focused. */
+function getFocusedInput(): HostInstance | null {
+  return TextInput.State.currentlyFocusedInput();
+}
 
 /**
  * A scroll view whose parent shrinks for the keyboard, as a screen with a footer or a sheet does.
@@ -21,7 +26,7 @@ export function InputScrollView({ ref, ...scrollProps }: InputScrollViewProps): 
     const subscription = Keyboard.addListener('keyboardDidShow', () => {
       const scrollView = scrollViewRef.current;
       const viewport = scrollView?.getNativeScrollRef();
-      const input = TextInput.State.currentlyFocusedInput();
+      const input = getFocusedInput();
       if (!scrollView || !viewport || !input || !viewport.contains(input)) return;
 
       const inputBottom = input.getBoundingClientRect().bottom + INPUT_BOTTOM_MARGIN;
