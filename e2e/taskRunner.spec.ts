@@ -102,12 +102,15 @@ test('submits an answer of each of the six types', async ({ page, startTasks }) 
   ]);
 });
 
-test('a cold start offline resumes at the first unanswered task', async ({ page, startTasks }) => {
+test('a cold start offline opens My Work and resumes at the first unanswered task', async ({
+  page,
+  startTasks,
+}) => {
   await startTasks(createTextTasks(3));
   await goOffline(page);
   await getAnswerField(page).fill('bus');
 
-  await page.reload();
+  await page.goto('/');
   await continueApplication(page);
 
   await expect(page.getByText('Task 2 of 3')).toBeVisible();

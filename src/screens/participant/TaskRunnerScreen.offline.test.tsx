@@ -66,13 +66,12 @@ describe('restarts', () => {
     await waitFor(() => expect(getServerValues()).toEqual(['bus']));
   });
 
-  test('resumes from My Work at the first unanswered task after a cold start offline', async () => {
+  test('opens My Work on a cold start offline, and resumes at the first unanswered task', async () => {
     const { app } = await renderTaskRunner({ tasks: [{}, {}, {}] });
     app.setOnline(false);
     typeAnswer('bus');
 
     await app.restartApp();
-    app.openRoute({ screen: 'MyWork' });
     await pressButton('Continue How you get to work');
 
     expect(await screen.findByText('Task 2 of 3')).toBeOnTheScreen();
