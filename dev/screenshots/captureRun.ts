@@ -12,7 +12,8 @@ export const captureOptionsSchema = z.object({
 export type CaptureRun = z.output<typeof captureOptionsSchema> & { environment: Environment };
 
 export function getCaptureRun(): CaptureRun {
-  const serializedRun = process.env.CAPTURE_RUN;
-  if (!serializedRun) throw new Error('CAPTURE_RUN is not set. Run the scenes with npm run screenshots.');
+  const serializedRun: unknown = process.env.CAPTURE_RUN;
+  if (typeof serializedRun !== 'string')
+    throw new Error('CAPTURE_RUN is not set. Run the scenes with npm run screenshots.');
   return JSON.parse(serializedRun) as CaptureRun;
 }
