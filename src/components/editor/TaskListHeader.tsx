@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { useIsNarrowScreen } from '@/hooks/device/useIsNarrowScreen';
+import { spacing } from '@/theme/tokens';
 import type { ProjectFormControl } from '@/utils/editor/projectForm';
 
 interface TaskListHeaderProps {
@@ -26,7 +27,7 @@ export function TaskListHeader({ control, taskCount, onPreview }: TaskListHeader
   if (taskCount === 0) {
     const emptyText = { title: t('tasks.emptyTitle'), message: t('tasks.emptyMessage') };
     return (
-      <>
+      <View style={styles.empty}>
         {error !== undefined && <Notice tone="danger" message={error} />}
         {/* The illustration would push the task types off a small screen. */}
         {isNarrowScreen ? (
@@ -34,7 +35,7 @@ export function TaskListHeader({ control, taskCount, onPreview }: TaskListHeader
         ) : (
           <EmptyState icon={ListChecks} {...emptyText} />
         )}
-      </>
+      </View>
     );
   }
   return (
@@ -48,5 +49,6 @@ export function TaskListHeader({ control, taskCount, onPreview }: TaskListHeader
 }
 
 const styles = StyleSheet.create({
+  empty: { gap: spacing.sm, paddingVertical: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
@@ -17,7 +17,7 @@ import { TaskTypeGrid } from './TaskTypeGrid';
 interface TasksSectionProps {
   tasks: Task[];
   isFull: boolean;
-  header: ReactNode;
+  header: ReactElement;
   onAdd: (type: TaskType) => void;
   onEdit: (index: number, task: Task) => void;
   onMove: (fromIndex: number, toIndex: number) => void;
@@ -73,7 +73,7 @@ export function TasksSection({
       containerStyle={styles.list}
       style={styles.list}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={header}
       ListFooterComponent={
         <View style={styles.footer}>
           <SectionLabel label={t('tasks.addHeading')} />
@@ -101,6 +101,5 @@ export function TasksSection({
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { paddingHorizontal: sizes.screenPadding, paddingBottom: spacing.xxl },
-  header: { gap: spacing.xs },
   footer: { gap: spacing.md },
 });
