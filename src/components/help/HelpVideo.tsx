@@ -21,7 +21,7 @@ interface HelpVideoProps {
   url: string;
 }
 
-const VIDEO_ASPECT_RATIO = 1;
+const VIDEO_ASPECT_RATIO = 4 / 5;
 
 export function HelpVideo({ url }: HelpVideoProps): ReactElement {
   const [attempt, setAttempt] = useState(0);
