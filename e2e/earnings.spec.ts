@@ -87,14 +87,14 @@ test('Retry pays a failed payout', async ({ page, api, payments, openApp }) => {
   await expect(getPayoutRow(page, 'Paid')).toContainText('+$2.00');
 });
 
-test('the notice about a failed payout scrolls to it', async ({ page, api, payments, openApp }) => {
+test('the link to a failed payout scrolls to it', async ({ page, api, payments, openApp }) => {
   const { provider, participant, application } = await createSubmission(api, { hasPayoutAccount: true });
   await payments.setFaults({ failTransfer: 1 });
   await api.approveApplication(provider, application);
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp(participant, { path: '/earnings' });
 
-  await page.getByRole('button', { name: 'Show me' }).click();
+  await page.getByRole('button', { name: 'A payout needs a retry' }).click();
 
   await expect(page.getByRole('button', { name: 'Retry the payout' })).toBeInViewport({ ratio: 1 });
 });

@@ -45,12 +45,12 @@ export function EarningsScreen(): ReactElement {
           <PayoutList
             payouts={payouts}
             onRefresh={refresh}
+            chart={<WeeklyEarningsChart weeks={earnings.weeks} />}
             header={
               <>
                 <StaleDataNotice query={{ isRefetchError }} onRetry={refresh} />
                 <EarningsTotals earnings={earnings} />
                 <PayoutAccountPanel earnings={earnings} onboarding={onboarding} isOnline={isOnline} />
-                <WeeklyEarningsChart weeks={earnings.weeks} />
               </>
             }
           />

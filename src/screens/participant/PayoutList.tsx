@@ -2,10 +2,10 @@ import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FailedPayoutLink } from '@/components/payouts/FailedPayoutLink';
 import { NoPayoutsPanel } from '@/components/payouts/NoPayoutsPanel';
 import { PayoutRow } from '@/components/payouts/PayoutRow';
 import { ListGroupRow } from '@/components/ui/ListGroupRow';
-import { Notice } from '@/components/ui/Notice';
 import { PagedList } from '@/components/ui/PagedList';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -22,10 +22,16 @@ import { formatCents } from '@/utils/formatNumber';
 interface PayoutListProps {
   payouts: PagedQuery<PayoutPage>;
   header: ReactNode;
+  chart: ReactNode;
   onRefresh: () => Promise<void>;
 }
 
-export function PayoutList({ payouts: { query, items }, header, onRefresh }: PayoutListProps): ReactElement {
+export function PayoutList({
+  payouts: { query, items },
+  header,
+  chart,
+  onRefresh,
+}: PayoutListProps): ReactElement {
   const { t } = useTranslation('earnings');
   const isOnline = useIsOnline();
   const openDestination = useOpenDestination();
@@ -70,14 +76,9 @@ export function PayoutList({ payouts: { query, items }, header, onRefresh }: Pay
       showRefreshError={false}
       header={
         <>
-          {failedIndex >= 0 && (
-            <Notice
-              tone="danger"
-              message={t('payouts.failedNotice')}
-              action={{ label: t('payouts.showFailed'), onPress: scrollToFailedPayout }}
-            />
-          )}
           {header}
+          {failedIndex >= 0 && <FailedPayoutLink onPress={scrollToFailedPayout} />}
+          {chart}
           <SectionLabel label={t('payouts.title')} />
         </>
       }
