@@ -48,7 +48,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     ) with (fillfactor = 85);
     create index on projects (provider_id, created_at, id);
     create index on projects (provider_id, state, created_at, id);
-    create index on projects (closes_at, id) where state = 'published';
 
     create table eligibility_conditions (
       id uuid primary key default gen_random_uuid(),
@@ -57,7 +56,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       field condition_field not null,
       operator condition_operator not null,
       value text[] not null check (cardinality(value) >= 1),
-      unique (project_id, "order"),
+      -- A search reads the conditions from this index alone.
+      unique (project_id, "order") include (field, operator, value),
       check ((field = 'age') = (operator in ('gte', 'lte'))),
       check (field <> 'age' or (cardinality(value) = 1 and value[1] ~ '^[0-9]+$'))
     );

@@ -50,28 +50,38 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         split_search_words(form) as word
     ));
 
-    -- "free Wi-Fi" gives (free:*) & (wi:* & fi:* | wifi:*). Text without a word gives null, which matches nothing.
-    create function build_search_query(source text) returns tsquery language sql immutable parallel safe
-    return (
-      select string_agg('(' || alternatives || ')', ' & ')::tsquery
-      from (
-        select (
-          select string_agg(prefixes, ' | ')
-          from (values (token), (nullif(remove_word_joiners(token), token))) as forms (form),
-            lateral (
-              select string_agg(quote_literal(word) || ':*', ' & ') from split_search_words(form) as word
-            ) as words (prefixes)
-        )
-        from regexp_split_to_table(fold_search_text(source), '[[:space:]]+') as token
-      ) as tokens (alternatives)
-    );
+    create function build_prefix_query(source text) returns tsquery language plpgsql immutable parallel safe as $$
+    begin
+      return (select string_agg(quote_literal(word) || ':*', ' & ') from split_search_words(source) as word);
+    end $$;
+
+    -- "free Wi-Fi" gives free:* & (wi:* & fi:* | wifi:*). Text without a word gives null, which matches nothing.
+    -- PL/pgSQL keeps its plans between calls, which makes this several times faster than in SQL.
+    create function build_search_query(source text) returns tsquery language plpgsql immutable parallel safe as $$
+    declare
+      token text;
+      result tsquery;
+      token_query tsquery;
+    begin
+      foreach token in array regexp_split_to_array(fold_search_text(source), '[[:space:]]+') loop
+        token_query := build_prefix_query(token);
+        if token <> remove_word_joiners(token) then
+          token_query := token_query || build_prefix_query(remove_word_joiners(token));
+        end if;
+        result := coalesce(result && token_query, result, token_query);
+      end loop;
+      return result;
+    end $$;
 
     alter table projects add column search_vector tsvector not null
       generated always as (build_search_vector(title || ' ' || description)) stored;
     create index on projects using gin (search_vector) with (fastupdate = off) where state = 'published';
-    create index on projects (published_at, id) where state = 'published';
-    create index on projects (reward_cents, id) where state = 'published';
-    create index on projects (hourly_rate_cents, id) where state = 'published';
+
+    -- One index for each sort. The filters' columns follow the sort key, so a scan skips rows without reading them.
+    create index on projects (published_at, id, reward_cents, est_minutes, category) where state = 'published';
+    create index on projects (closes_at, id, reward_cents, est_minutes, category) where state = 'published';
+    create index on projects (reward_cents, id, est_minutes, category) where state = 'published';
+    create index on projects (hourly_rate_cents, id, reward_cents, est_minutes, category) where state = 'published';
 
     -- The first four characters with one deleted. A word shares a key with every term that it starts, but for one typo.
     create function list_typo_keys(term text) returns text[] language sql immutable parallel safe

@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect, type Transaction } from 'kyse
 import pg from 'pg';
 import type { DB } from './databaseTypes.generated.ts';
 import type { Logger } from './logger.ts';
+import { withPreparedStatements } from './preparedStatements.ts';
 
 export type Database = Kysely<DB>;
 export type DatabaseTransaction = Transaction<DB>;
@@ -12,6 +13,8 @@ const UNIQUE_VIOLATION = '23505';
 // Counts, sums of cents and revisions all stay below 2^53, and a deadline is a date without a time zone.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
+// V8 reads PostgreSQL's timestamp format several times faster than pg's own parser.
+pg.types.setTypeParser(pg.types.builtins.TIMESTAMPTZ, (text) => new Date(text));
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
@@ -33,7 +36,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool: createPool(databaseUrl, logger) }),
+    dialect: new PostgresDialect({ pool: withPreparedStatements(createPool(databaseUrl, logger)) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

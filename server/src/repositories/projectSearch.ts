@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { ProjectFilter, ProjectSearch, ProjectSummary } from '../api/schemas/project.ts';
 import type { Database } from '../core/database.ts';
+import { UNPREPARED } from '../core/preparedStatements.ts';
 import type { Viewer } from '../domain/model.ts';
 import { buildConditionStatus, buildIsEligible } from './eligibility.ts';
 import { createPage, cursorTimeSchema, decodeCursor, PAGE_SIZE, type Page } from './pagination.ts';
@@ -16,11 +17,18 @@ export interface SearchCriteria extends Omit<ProjectFilter, 'q'> {
 
 type ProjectSearchRow = ProjectSummary & { publishedAt: Date };
 
+const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
+
 const SORTS = {
-  newest: { column: 'publishedAt', direction: 'desc', keySchema: cursorTimeSchema },
-  highestReward: { column: 'rewardCents', direction: 'desc', keySchema: z.int32() },
-  bestPerHour: { column: 'hourlyRateCents', direction: 'desc', keySchema: z.int32() },
-  endingSoon: { column: 'closesAt', direction: 'asc', keySchema: cursorTimeSchema },
+  newest: { column: 'published_at', property: 'publishedAt', direction: 'desc', keySchema: cursorTimeSchema },
+  highestReward: { column: 'reward_cents', property: 'rewardCents', direction: 'desc', keySchema: z.int32() },
+  bestPerHour: {
+    column: 'hourly_rate_cents',
+    property: 'hourlyRateCents',
+    direction: 'desc',
+    keySchema: z.int32(),
+  },
+  endingSoon: { column: 'closes_at', property: 'closesAt', direction: 'asc', keySchema: cursorTimeSchema },
 } as const;
 
 /** Every sort key is frozen at publish, so a project never moves between pages. */
@@ -29,37 +37,46 @@ export async function findProjectPage(
   criteria: SearchCriteria,
   { sort, cursor }: Pick<ProjectSearch, 'sort' | 'cursor'>,
 ): Promise<Page<ProjectSummary>> {
-  const { viewer, now } = criteria;
-  const { column, direction, keySchema } = SORTS[sort];
-  const sortKey = sql.ref(`projects.${column}`);
-  const order = sql`${sortKey} ${sql.raw(direction)}, projects.id ${sql.raw(direction)}`;
-  const filters = buildFilters(criteria);
+  const { column, property, direction, keySchema } = SORTS[sort];
+  const order = sql.raw(`${column} ${direction}, projects.id ${direction}`);
+  let filter = buildFilter(criteria);
   if (cursor !== undefined) {
     const [, key, id] = decodeCursor(cursor, z.tuple([z.literal(sort), keySchema, z.guid()]));
-    filters.push(sql`(${sortKey}, projects.id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${key}, ${id})`);
+    filter = sql`${filter} and (${sql.raw(column)}, id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${key}, ${id})`;
   }
 
+  // Only this small statement is planned on every request. The large one below keeps its plan.
+  if (hasSelectiveFilter(criteria)) {
+    const { rows: matches } = await sql<{ id: string }>`${UNPREPARED}
+      select id from projects where ${filter} order by ${order} limit ${ROW_LIMIT}
+    `.execute(database);
+    if (matches.length === 0) return { items: [], nextCursor: null };
+    filter = sql`id = any(${matches.map(({ id }) => id)})`;
+  }
+
+  const { viewer, now } = criteria;
   const { rows } = await sql<ProjectSearchRow>`
     select projects.id, title, category, reward_cents, est_minutes, task_count, deadline, closes_at,
       projects.provider_id, hourly_rate_cents, slots, slots_filled, published_at,
-      ${buildProviderName()} as provider_name,
+      (select ${buildProviderName()} from users where users.id = projects.provider_id) as provider_name,
       projects.provider_id = ${viewer.id} as is_own,
       applications.id as application_id, applications.state as application_state,
-      not (has_unmet or has_missing) as eligible, has_missing and not has_unmet as needs_profile
-    from (
-      select * from projects where ${sql.join(filters, sql` and `)} order by ${order} limit ${sql.lit(PAGE_SIZE + 1)}
-    ) as projects
-    join users on users.id = projects.provider_id
-    left join applications on applications.project_id = projects.id and participant_id = ${viewer.id}
+      is_all_missing is null as eligible, is_all_missing is true as needs_profile
+    from (select * from projects where ${filter} order by ${order} limit ${ROW_LIMIT}) as projects
+    left join lateral (
+      -- The limit keeps PostgreSQL from reading the viewer's whole history for the join.
+      select id, state from applications where project_id = projects.id and participant_id = ${viewer.id} limit 1
+    ) as applications on true
     cross join lateral (
-      select count(*) filter (where status = 'unmet') > 0, count(*) filter (where status = 'missing') > 0
+      select bool_and(status = 'missing') as is_all_missing
       from (
         select ${buildConditionStatus(viewer, now)} from eligibility_conditions where project_id = projects.id
       ) as conditions (status)
-    ) as verdict (has_unmet, has_missing)
+      where status <> 'met'
+    ) as failed_conditions
     order by ${order}
   `.execute(database);
-  return createPage(rows, (row) => [sort, row[column], row.id]);
+  return createPage(rows, (row) => [sort, row[property], row.id]);
 }
 
 export async function countMatchingProjects(
@@ -67,19 +84,24 @@ export async function countMatchingProjects(
   criteria: SearchCriteria,
   limit: number,
 ): Promise<number> {
-  const { rows } = await sql<{ count: number }>`
-    select count(*) from (
-      select from projects where ${sql.join(buildFilters(criteria), sql` and `)} limit ${sql.lit(limit)}
-    ) as matches
+  const { rows } = await sql<{ count: number }>`${UNPREPARED}
+    select count(*) from (select from projects where ${buildFilter(criteria)} limit ${sql.lit(limit)}) as matches
   `.execute(database);
   return rows[0]?.count ?? 0;
 }
 
-function buildFilters(criteria: SearchCriteria): RawBuilder<boolean>[] {
+/** Whether the best plan depends on the values: walking a sort index suits many matches, and sorting suits few. */
+function hasSelectiveFilter({ texts, minReward, maxMinutes }: SearchCriteria): boolean {
+  return texts.length > 0 || minReward !== undefined || maxMinutes !== undefined;
+}
+
+function buildFilter(criteria: SearchCriteria): RawBuilder<boolean> {
   const { viewer, now, texts, minReward, category, maxMinutes, eligibleOnly } = criteria;
+  // PostgreSQL keeps a plan only if knowing the values would not improve its estimates. A subquery hides one.
+  const currentTime = hasSelectiveFilter(criteria) ? now : sql`(select ${now}::timestamptz)`;
   const filters = [
-    sql<boolean>`state = 'published' and closes_at > ${now}`,
-    sql<boolean>`provider_id not in (select provider_id from hidden_providers where user_id = ${viewer.id})`,
+    sql<boolean>`state = 'published' and closes_at > ${currentTime}`,
+    sql<boolean>`provider_id <> all (array(select provider_id from hidden_providers where user_id = ${viewer.id}))`,
   ];
   if (texts.length > 0) {
     const queries = texts.map((text) => sql`build_search_query(${text})`);
@@ -89,5 +111,5 @@ function buildFilters(criteria: SearchCriteria): RawBuilder<boolean>[] {
   if (category !== undefined) filters.push(sql`category = ${category}`);
   if (maxMinutes !== undefined) filters.push(sql`est_minutes <= ${maxMinutes}`);
   if (eligibleOnly) filters.push(buildIsEligible(viewer, now));
-  return filters;
+  return sql`${sql.join(filters, sql` and `)}`;
 }

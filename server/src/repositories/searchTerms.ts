@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../core/database.ts';
 import { buildTypoPattern } from '../domain/typos.ts';
 
@@ -21,7 +21,7 @@ export async function findUnknownWords(
   const { rows } = await sql<UnknownWord>`
     select word, fold_search_text(word) as term
     from unnest(${words}::text[]) as word, build_search_query(word) as query
-    where not exists (select from projects where state = 'published' and closes_at > ${now} and search_vector @@ query)
+    where ${buildMatchCount(now)} = 0
   `.execute(database);
   return rows;
 }
@@ -45,15 +45,20 @@ export async function findCorrections(
       limit ${sql.lit(CANDIDATE_COUNT)}
     )
     select spelling, is_whole_word
-    from candidates, lateral (
-      select count(*) from (
-        select from projects where state = 'published' and closes_at > ${now} and search_vector @@ query
-        limit ${sql.lit(MAX_COUNTED_PROJECTS)}
-      ) as matches
-    ) as usage (project_count)
+    from candidates, lateral ${buildMatchCount(now)} as usage (project_count)
     where project_count > 0
     order by is_whole_word desc, project_count desc, char_length(spelling) desc, spelling
     limit ${sql.lit(CORRECTION_COUNT)}
   `.execute(database);
   return rows.filter((row) => row.isWholeWord === rows[0]?.isWholeWord).map((row) => row.spelling);
+}
+
+/** Counts, up to a limit, the open projects that match the `query` column in scope. */
+function buildMatchCount(now: Date): RawBuilder<number> {
+  return sql`(
+    select count(*) from (
+      select from projects where state = 'published' and closes_at > ${now} and search_vector @@ query
+      limit ${sql.lit(MAX_COUNTED_PROJECTS)}
+    ) as matches
+  )`;
 }
