@@ -62,13 +62,11 @@ export function addSampleData(api: FakeApi): void {
 
   const participant = api.addUser({ email: 'participant@example.com' });
   const provider = api.addProvider({ email: 'provider@example.com' });
-  const dualRoleUser = api.addUser({
+  api.addUser({
     email: 'both@example.com',
     displayName: 'Sam Rivera',
     roles: ['participant', 'provider'],
   });
-  // A reload empties the fake, and these sessions keep the browser's stored token valid.
-  for (const user of [participant, provider, dualRoleUser]) api.createSession(user);
 
   for (const project of OPEN_PROJECTS) api.addProject({ ...project, provider, tasks: TASKS });
   addHistory(api, participant, provider);

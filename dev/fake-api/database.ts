@@ -80,7 +80,7 @@ export function createDatabase(): FakeDatabase {
 // Shared by all instances: with equal user ids, one test's stored query cache could reach the next test.
 let lastId = 0;
 
-/** Returns a sequential UUID, so that the sample data has the same ids after a reload. */
+/** Returns a sequential id in the UUID format that the request schemas require. */
 export function createId(): string {
   lastId += 1;
   return `00000000-0000-4000-8000-${String(lastId).padStart(12, '0')}`;
