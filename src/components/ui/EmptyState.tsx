@@ -24,7 +24,6 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
   return (
     <View style={styles.container}>
       <View style={isShortScreen && styles.smallIllustration}>
-        {' '}
         <BubbleIllustration icon={icon} tone={tone} />
       </View>
       <AppText variant="title" role="heading" align="center" style={styles.title}>
