@@ -10,7 +10,7 @@ import { Divider } from './Divider';
 import { IconButton } from './IconButton';
 import { InputScrollView } from './InputScrollView';
 import { SheetModal } from './SheetModal';
-import { useIsFirstInSheetQueue } from './SheetQueue';
+import { useIsFirstInSheetQueue, useSheetQueue } from './sheetQueue';
 
 interface SheetProps {
   visible: boolean;
@@ -32,9 +32,11 @@ interface SheetProps {
 
 /** A bottom sheet. Its children are mounted only while it is on screen. */
 export function Sheet(props: SheetProps): ReactElement | null {
+  const { isParentClosing } = useSheetQueue();
+  const isVisible = props.visible && !isParentClosing;
   // The last visible props stay on screen during the exit, when the caller's data may be gone.
   const [shownProps, setShownProps] = useState<SheetProps | null>(null);
-  if (props.visible && props !== shownProps) setShownProps(props);
+  if (isVisible && props !== shownProps) setShownProps(props);
 
   const unmountContent = useCallback(() => {
     setShownProps(null);
@@ -48,7 +50,7 @@ export function Sheet(props: SheetProps): ReactElement | null {
   }, [isMounted]);
 
   if (!shownProps) return null;
-  return <QueuedSheet {...shownProps} visible={props.visible} onExited={unmountContent} />;
+  return <QueuedSheet {...shownProps} visible={isVisible} onExited={unmountContent} />;
 }
 
 function QueuedSheet({
@@ -68,6 +70,12 @@ function QueuedSheet({
   const isFirstInQueue = useIsFirstInSheetQueue();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [contentHeight, setContentHeight] = useState(0);
+
+  // A sheet that is closed before its turn has no exit to wait for.
+  useEffect(() => {
+    if (!visible && !isFirstInQueue) onExited();
+  }, [visible, isFirstInQueue, onExited]);
+
   if (!isFirstInQueue) return null;
 
   const header = !hideTitle && (

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { Keyboard, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -9,7 +9,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { motionMs, radii, spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
-import { SheetQueue } from './SheetQueue';
+import { SheetQueueContext, useNewSheetQueue } from './sheetQueue';
+import { useModalDismissal } from './useModalDismissal';
 
 interface SheetModalProps {
   label: string;
@@ -43,14 +44,21 @@ export function SheetModal({
   const { height: windowHeight } = useWindowDimensions();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
+  const [isOffScreen, setIsOffScreen] = useState(false);
+  if (visible && isOffScreen) setIsOffScreen(false);
+
+  // Asked to dismiss a modal that presents another, iOS dismisses only the inner one, and the outer
+  // one then blocks every touch. Nested sheets therefore leave first.
+  const nestedQueue = useNewSheetQueue({ isParentClosing: !visible });
+  const dismissalProps = useModalDismissal(isOffScreen && nestedQueue.sheetIds.length === 0, onExited);
 
   useEffect(() => {
     progress.set(
       withTiming(visible ? 1 : 0, { duration: motionMs.transition }, (isFinished) => {
-        if (isFinished && !visible) scheduleOnRN(onExited);
+        if (isFinished && !visible) scheduleOnRN(setIsOffScreen, true);
       }),
     );
-  }, [visible, progress, onExited]);
+  }, [visible, progress]);
 
   useEffect(() => {
     if (!visible) Keyboard.dismiss();
@@ -73,6 +81,7 @@ export function SheetModal({
 
   return (
     <Modal
+      {...dismissalProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -105,7 +114,7 @@ export function SheetModal({
                 {header}
               </View>
             </GestureDetector>
-            <SheetQueue>{children}</SheetQueue>
+            <SheetQueueContext value={nestedQueue}>{children}</SheetQueueContext>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

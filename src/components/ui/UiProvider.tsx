@@ -1,6 +1,6 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 
-import { SheetQueue } from './SheetQueue';
+import { SheetQueueContext, useNewSheetQueue } from './sheetQueue';
 import { Toast, type ToastOptions } from './Toast';
 import { ToastContext } from './useToast';
 
@@ -10,6 +10,7 @@ interface UiProviderProps {
 
 /** Hosts the sheets and toasts of everything inside it. */
 export function UiProvider({ children }: UiProviderProps): ReactElement {
+  const sheetQueue = useNewSheetQueue({ isParentClosing: false });
   const [toast, setToast] = useState<{ id: number; options: ToastOptions }>();
 
   const showToast = useCallback((options: ToastOptions) => {
@@ -21,7 +22,7 @@ export function UiProvider({ children }: UiProviderProps): ReactElement {
 
   return (
     <ToastContext value={showToast}>
-      <SheetQueue>{children}</SheetQueue>
+      <SheetQueueContext value={sheetQueue}>{children}</SheetQueueContext>
       {toast && <Toast key={toast.id} {...toast.options} onDismiss={dismissToast} />}
     </ToastContext>
   );
