@@ -6,5 +6,7 @@ export const sizes = { minimumTouchTarget: 44, button: 52, input: 48, screenPadd
 
 export const motionMs = { press: 150, transition: 250 };
 
+export const MAX_FONT_SCALE = 2;
+
 /** Caps the system text size for labels in fixed-width chrome, such as tabs and chart columns. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { textStyles, type TextVariant } from '@/theme/textStyles';
+import { MAX_FONT_SCALE } from '@/theme/tokens';
 import { getToneColor, type Tone } from '@/theme/tones';
 import { usePalette } from '@/theme/usePalette';
 
@@ -10,8 +11,6 @@ interface AppTextProps extends TextProps {
   tone?: Tone;
   align?: 'left' | 'center' | 'right';
 }
-
-const MAX_FONT_SCALE = 2;
 
 export function AppText({
   variant = 'body',

@@ -1,8 +1,8 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { fontFamilies } from '@/theme/textStyles';
-import { sizes } from '@/theme/tokens';
+import { MAX_FONT_SCALE, sizes } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
 export interface BareTextInputProps extends TextInputProps {
@@ -16,6 +16,9 @@ export function BareTextInput({ style, ...inputProps }: BareTextInputProps): Rea
     <TextInput
       placeholderTextColor={palette.textMuted}
       cursorColor={palette.accent}
+      // iOS draws the cursor in this colour. Android would draw an opaque highlight with it.
+      selectionColor={Platform.OS === 'ios' ? palette.accent : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, { color: palette.text }, style]}
     />

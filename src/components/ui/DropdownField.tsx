@@ -1,8 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { ActionSheetIOS, Keyboard, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
+import { useIsVoiceOverEnabled } from '@/hooks/device/useIsVoiceOverEnabled';
 import { radii, sizes, spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
 
@@ -29,7 +31,9 @@ export function DropdownField<Value extends string>({
   disabled = false,
   ...fieldProps
 }: DropdownFieldProps<Value>): ReactElement {
+  const { t } = useTranslation('ui');
   const palette = usePalette();
+  const isVoiceOverEnabled = useIsVoiceOverEnabled();
   const dropdownRef = useRef<IDropdownRef>(null);
   // The library writes an `_index` field into each option.
   const optionCopies = useMemo(() => options.map((option) => ({ ...option })), [options]);
@@ -37,6 +41,25 @@ export function DropdownField<Value extends string>({
   function selectOption(option: { value: Value }): void {
     dropdownRef.current?.close();
     if (option.value !== value) onChange(option.value);
+  }
+
+  function openActionSheet(): void {
+    const labels = [...options.map((option) => option.label), t('actions.cancel')];
+    ActionSheetIOS.showActionSheetWithOptions(
+      { title: fieldProps.label, options: labels, cancelButtonIndex: options.length },
+      (index) => {
+        const option = options[index];
+        if (option) selectOption(option);
+      },
+    );
+  }
+
+  function openOptions(): void {
+    // The keyboard would cover a list that opens below the field.
+    Keyboard.dismiss();
+    // The library wraps its list in one accessible view, inside which VoiceOver cannot reach a row.
+    if (isVoiceOverEnabled) openActionSheet();
+    else dropdownRef.current?.open();
   }
 
   return (
@@ -63,7 +86,7 @@ export function DropdownField<Value extends string>({
             invalid={fieldProps.error !== undefined}
             placeholder={placeholder}
             disabled={disabled}
-            onPress={() => dropdownRef.current?.open()}
+            onPress={openOptions}
             style={styles.fill}
           />
         )}

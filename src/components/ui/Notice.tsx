@@ -11,6 +11,7 @@ import { usePalette } from '@/theme/usePalette';
 import { AppPressable } from './AppPressable';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -33,12 +34,14 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const backgroundColor = getToneBackground(usePalette(), tone);
   const boldProps = { variant: 'note', tone, style: styles.bold } as const;
+  useAnnouncement(tone === 'danger' ? message : undefined);
+
   return (
     <View style={[styles.notice, { backgroundColor }]}>
       <Icon icon={icon} tone={tone} />
-      <View style={styles.content}>
+      <View aria-live="polite" style={styles.content}>
         {title !== undefined && <AppText {...boldProps}>{title}</AppText>}
-        <AppText variant="note" tone={tone} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite">
+        <AppText variant="note" tone={tone} role={tone === 'danger' ? 'alert' : undefined}>
           {prefix !== undefined && <AppText {...boldProps}>{`${prefix} `}</AppText>}
           {message}
         </AppText>

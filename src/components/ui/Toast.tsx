@@ -2,7 +2,8 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -43,7 +44,10 @@ export function Toast({ message, tone = 'success', onUndo, onDismiss }: ToastPro
   }, [message, durationMs, onDismiss]);
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+    >
       <Animated.View
         role="status"
         entering={FadeInDown.duration(motionMs.transition)}
@@ -67,7 +71,7 @@ export function Toast({ message, tone = 'success', onUndo, onDismiss }: ToastPro
           </AppPressable>
         )}
       </Animated.View>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
