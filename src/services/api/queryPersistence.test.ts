@@ -54,3 +54,14 @@ test('drops the oldest queries that exceed the size limit', async () => {
 
   expect(restoredQueries.map(({ queryKey }) => queryKey)).toEqual([['newer']]);
 });
+
+test('stores the first two pages of a paged query', async () => {
+  const queryClient = new QueryClient();
+  queryClient.setQueryData(['projects'], { pages: ['a', 'b', 'c'], pageParams: [{}, 'after-a', 'after-b'] });
+  await saveCache(queryClient, 'maya');
+
+  expect((await restoreCache('maya')).getQueryData(['projects'])).toEqual({
+    pages: ['a', 'b'],
+    pageParams: [{}, 'after-a'],
+  });
+});

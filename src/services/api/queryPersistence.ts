@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient, PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 
 import { CACHE_LIFETIME_MS } from './queryClient';
@@ -11,6 +12,18 @@ const CACHE_FORMAT_VERSION = 1;
 
 // An AsyncStorage entry on Android holds about 2 MB, and a character takes up to 3 bytes.
 const MAX_CACHE_LENGTH = 600_000;
+
+// A restored list refetches its pages one after another, which would slow every cold start.
+const MAX_PAGE_COUNT = 2;
+
+function isPagedData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pageParams' in data;
+}
+
+function dropLaterPages(data: unknown): unknown {
+  if (!isPagedData(data)) return data;
+  return { pages: data.pages.slice(0, MAX_PAGE_COUNT), pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT) };
+}
 
 /** Serializes the most recently updated queries that fit in `MAX_CACHE_LENGTH` characters. */
 function serializeCache(cache: PersistedClient): string {
@@ -58,6 +71,7 @@ export function createPersistOptions(
       // The default drops a query whose last refetch failed, which is every query when offline.
       shouldDehydrateQuery: (query) => query.state.data !== undefined,
       shouldDehydrateMutation: () => false,
+      serializeData: dropLaterPages,
     },
   };
 }
