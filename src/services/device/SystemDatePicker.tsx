@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useTheme } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 import { toCalendarDate, toDate } from '@/utils/formatDate';
@@ -15,6 +15,16 @@ export function SystemDatePicker({
   onDismiss,
 }: DatePickerProps): ReactElement {
   const theme = useTheme();
+  // On Android a new callback opens the dialog again, which resets the date that the user has tapped.
+  const callbacks = useRef({ onSelect, onDismiss });
+  useEffect(() => {
+    callbacks.current = { onSelect, onDismiss };
+  });
+  const selectDate = useCallback(
+    (_event: unknown, date: Date) => callbacks.current.onSelect(toCalendarDate(date)),
+    [],
+  );
+  const dismissPicker = useCallback(() => callbacks.current.onDismiss(), []);
 
   return (
     <DateTimePicker
@@ -25,8 +35,8 @@ export function SystemDatePicker({
       accentColor={theme.colors.primary}
       value={toDate(value)}
       minimumDate={minimumDate ? toDate(minimumDate) : undefined}
-      onValueChange={(_event, date) => onSelect(toCalendarDate(date))}
-      onDismiss={onDismiss}
+      onValueChange={selectDate}
+      onDismiss={dismissPicker}
     />
   );
 }

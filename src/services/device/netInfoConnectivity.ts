@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { ConnectivityService } from './deviceServices';
 
@@ -13,8 +14,17 @@ export const netInfoConnectivity: ConnectivityService = {
       useNativeReachability: false,
     });
     // Both values are null until the first probe ends, which must not show as offline.
-    return NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    const unsubscribeFromNetInfo = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
       listener(isConnected !== false && isInternetReachable !== false);
     });
+    // iOS delivers no network change to a suspended app, and fails a probe that the suspension interrupts.
+    const appStateSubscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void NetInfo.refresh();
+    });
+
+    return () => {
+      unsubscribeFromNetInfo();
+      appStateSubscription.remove();
+    };
   },
 };
