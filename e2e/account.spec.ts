@@ -101,7 +101,9 @@ test('sign-out revokes the session', async ({ page, api, openApp }) => {
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect(page.getByRole('button', { name: 'Continue with email' })).toBeVisible();
-  await expect(getCurrentUser({ client: user.client })).rejects.toThrow('UNAUTHORIZED');
+  await expect(() =>
+    expect(getCurrentUser({ client: user.client })).rejects.toThrow('UNAUTHORIZED'),
+  ).toPass();
 });
 
 test('unhiding a provider brings their projects back to Explore', async ({ page, api, openApp }) => {

@@ -37,6 +37,7 @@ export function createTestDevice() {
       getPermission: jest.fn(async () => 'undetermined'),
       requestPermission: jest.fn(async () => 'granted'),
       getToken: jest.fn(async () => 'ExponentPushToken[test-device]'),
+      unregister: jest.fn(async () => undefined),
       subscribeToReceived: jest.fn(() => () => undefined),
       subscribeToOpened: jest.fn(() => () => undefined),
       openSystemSettings: jest.fn(async () => undefined),

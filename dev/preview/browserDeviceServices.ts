@@ -32,6 +32,7 @@ const push: PushService = {
   getToken: () => Promise.reject(new Error('The browser preview has no push token.')),
   subscribeToReceived: () => () => undefined,
   subscribeToOpened: () => () => undefined,
+  unregister: () => Promise.resolve(),
   openSystemSettings: () => Promise.resolve(),
 };
 

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useRevokeLeftoverSession } from '@/hooks/session/useRevokeLeftoverSession';
 import { CodeEntryScreen } from '@/screens/auth/CodeEntryScreen';
 import { EmailEntryScreen } from '@/screens/auth/EmailEntryScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
@@ -11,6 +12,8 @@ import type { RootStackParamList } from './routes';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function SignedOutStack(): ReactElement {
+  useRevokeLeftoverSession();
+
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Welcome" component={WelcomeScreen} />

@@ -1,3 +1,5 @@
+import { getRefusal } from '@/services/api/apiErrors';
+import { signOut } from '@/services/api/generated/sdk.gen';
 import type { User } from '@/services/api/generated/types.gen';
 import { deleteStoredCache } from '@/services/api/queryPersistence';
 import type { TokenStorage } from '@/services/device/deviceServices';
@@ -11,7 +13,7 @@ import { useSignInStore } from './useSignInStore';
 
 export async function restoreSession(tokenStorage: TokenStorage): Promise<void> {
   await useSessionStore.persist.rehydrate();
-  // The iOS keychain outlives an uninstall, so a token without a stored user is ignored.
+  // The iOS keychain outlives an uninstall, so a token without a stored user signs nobody in.
   if (!useSessionStore.getState().user) return;
   // Android cannot decrypt a value restored from another phone's backup.
   const token = await tokenStorage.readToken().catch(() => null);
@@ -29,7 +31,21 @@ export async function endSession(tokenStorage: TokenStorage, endReason: SessionE
   useSessionStore.setState({ token: null, user: null, endReason });
   usePreferencesStore.setState({ activeRole: null });
   resetExploreStore();
-  await Promise.all([tokenStorage.deleteToken(), deleteStoredCache()]);
+  // After a sign-out, `revokeStoredSession` still needs the token.
+  await Promise.all([endReason !== 'signedOut' && tokenStorage.deleteToken(), deleteStoredCache()]);
+}
+
+/** Ends the stored token's session, and with it its push token. Rejects and keeps the token on a failure. */
+export async function revokeStoredSession(tokenStorage: TokenStorage): Promise<void> {
+  const token = await tokenStorage.readToken();
+  if (token === null) return;
+  try {
+    await signOut({ auth: token });
+  } catch (error) {
+    const hasAlreadyEnded = getRefusal(error)?.code === 'UNAUTHORIZED';
+    if (!hasAlreadyEnded) throw error;
+  }
+  await tokenStorage.deleteToken();
 }
 
 /** For sign-out and account deletion. An expired session keeps this data. */

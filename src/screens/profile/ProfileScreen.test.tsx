@@ -158,16 +158,44 @@ describe('sign-out', () => {
 
     await signOut('Sign out');
 
-    expect(api.database.userIdByToken.size).toBe(0);
+    await waitFor(() => expect(api.database.userIdByToken.size).toBe(0));
   });
 
-  test('deletes the stored token while offline', async () => {
+  test('deletes the stored token', async () => {
+    const { app } = await openProfile();
+
+    await signOut('Sign out');
+
+    await waitFor(() => expect(app.device.token).toBeNull());
+  });
+
+  test('unregisters from push while offline', async () => {
     const { app } = await openProfile();
     app.setOnline(false);
 
     await signOut('Sign out');
 
-    expect(app.device.token).toBeNull();
+    expect(app.device.push.unregister).toHaveBeenCalledTimes(1);
+  });
+
+  test('stays signed out after an offline sign-out and a restart', async () => {
+    const { app } = await openProfile();
+    app.setOnline(false);
+    await signOut('Sign out');
+
+    await app.restartApp();
+
+    expect(app.getCurrentRoute().name).toBe('Welcome');
+  });
+
+  test('revokes the session of an offline sign-out when the connection returns', async () => {
+    const { api, app } = await openProfile();
+    app.setOnline(false);
+    await signOut('Sign out');
+
+    app.setOnline(true);
+
+    await waitFor(() => expect(api.database.userIdByToken.size).toBe(0));
   });
 
   test('warns about unsynced answers', async () => {

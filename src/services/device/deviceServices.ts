@@ -21,6 +21,8 @@ export interface PushService {
   requestPermission: () => Promise<PushPermission>;
   /** Returns the Expo push token. Rejects when the push service is unreachable. */
   getToken: () => Promise<string>;
+  /** Removes delivered notifications and stops new ones until `getToken`. Android needs a connection. */
+  unregister: () => Promise<void>;
   /** Calls `listener` when a notification arrives while the app is in the foreground. */
   subscribeToReceived: (listener: () => void) => Unsubscribe;
   /** Calls `listener` with the payload of each tapped notification, including one that launched the app. */

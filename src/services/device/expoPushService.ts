@@ -57,6 +57,12 @@ export const expoPushService: PushService = {
     return data;
   },
 
+  async unregister() {
+    if (!hasProjectId()) return;
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
+
   subscribeToReceived(listener) {
     const subscription = Notifications.addNotificationReceivedListener(listener);
     return () => subscription.remove();
