@@ -1,3 +1,7 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
 import { i18n } from '@/i18n/i18n';
 
 import { DISPLAY_LOCALE } from './locale';
@@ -5,9 +9,8 @@ import { DISPLAY_LOCALE } from './locale';
 /** A Date, epoch milliseconds, an ISO timestamp, or a calendar date such as "2027-01-24". */
 export type DateInput = Date | number | string;
 
-const MILLISECONDS_PER_DAY = 86_400_000;
-const CALENDAR_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-const relativeDayKeys = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+const HALF_YEAR_DAY_COUNT = 182;
+const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
   [-1, 'yesterday'],
   [0, 'today'],
   [1, 'tomorrow'],
@@ -15,22 +18,22 @@ const relativeDayKeys = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
 
 export function toDate(input: DateInput): Date {
   // Date reads a bare calendar date as UTC midnight, which is the previous day in the Americas.
-  const isCalendarDate = typeof input === 'string' && CALENDAR_DATE_PATTERN.test(input);
-  return new Date(isCalendarDate ? `${input}T00:00:00` : input);
+  return typeof input === 'string' ? parseISO(input) : new Date(input);
 }
 
 /** The phone's calendar date of `input`, as "2027-01-24". */
 export function toCalendarDate(input: DateInput): string {
-  const date = toDate(input);
-  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
-    .map((part) => String(part).padStart(2, '0'))
-    .join('-');
+  return formatISO(toDate(input), { representation: 'date' });
 }
 
 /** Calendar days from `now` to `input` in the phone's time zone; negative for the past. */
 export function countDaysUntil(input: DateInput, now: DateInput = new Date()): number {
-  const elapsedMs = Date.parse(toCalendarDate(input)) - Date.parse(toCalendarDate(now));
-  return elapsedMs / MILLISECONDS_PER_DAY;
+  return differenceInCalendarDays(toDate(input), toDate(now));
+}
+
+/** `closesAt` is the first closed instant, which would read as 12:00 AM of the following day. */
+export function getLastOpenTime(closesAt: DateInput): number {
+  return toDate(closesAt).getTime() - 1;
 }
 
 /** "Jan 31, 2027" */
@@ -44,19 +47,19 @@ export function formatFullDate(input: DateInput): string {
 
 /** "Jan 9", with the year when that is more than half a year from `now`. */
 export function formatDate(input: DateInput, now: DateInput = new Date()): string {
-  if (Math.abs(countDaysUntil(input, now)) > 182) return formatFullDate(input);
+  if (Math.abs(countDaysUntil(input, now)) > HALF_YEAR_DAY_COUNT) return formatFullDate(input);
   return toDate(input).toLocaleDateString(DISPLAY_LOCALE, { month: 'short', day: 'numeric' });
 }
 
 /** "Today", "Yesterday", "Tomorrow" or "Jan 9" */
 export function formatDay(input: DateInput, now: DateInput = new Date()): string {
-  const key = relativeDayKeys.get(countDaysUntil(input, now));
+  const key = RELATIVE_DAY_KEYS.get(countDaysUntil(input, now));
   return key ? i18n.t(`ui:format.${key}`) : formatDate(input, now);
 }
 
 /** As `formatDay`, for use inside a sentence: "Sent today". */
 export function formatDayInline(input: DateInput, now: DateInput = new Date()): string {
-  const key = relativeDayKeys.get(countDaysUntil(input, now));
+  const key = RELATIVE_DAY_KEYS.get(countDaysUntil(input, now));
   return key ? i18n.t(`ui:format.${key}Inline`) : formatDate(input, now);
 }
 

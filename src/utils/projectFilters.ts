@@ -6,6 +6,7 @@ import type {
   ProjectSummary,
 } from '@/services/api/generated/types.gen';
 
+import { foldText } from './foldText';
 import { formatCount } from './formatNumber';
 
 export interface ProjectFilters {
@@ -58,13 +59,6 @@ const SORT_COMPARATORS: Record<ProjectSortInput, Comparator> = {
   bestPerHour: (first, second) => second.hourlyRateCents - first.hourlyRateCents,
   endingSoon: (first, second) => Date.parse(first.closesAt) - Date.parse(second.closesAt),
 };
-
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
 
 /** Searches projects that are already on the phone, by title, for use without a connection. */
 export function searchSavedProjects(

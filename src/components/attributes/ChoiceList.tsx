@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/theme/tokens';
+import { toggleItem } from '@/utils/toggleItem';
 
 import type { ChoiceField } from './attributeNames';
 import { type ChoiceOption, filterChoiceOptions, listChoiceOptions } from './choiceOptions';
@@ -32,15 +33,13 @@ export function ChoiceList({ field, multiple, values, onChange }: ChoiceListProp
   }
 
   function renderOption({ value, label }: ChoiceOption): ReactElement {
-    const isSelected = values.includes(value);
-    const toggledValues = isSelected ? values.filter((other) => other !== value) : [...values, value];
     return (
       <OptionRow
         role={multiple ? 'checkbox' : 'radio'}
         variant={field === 'gender' ? 'panel' : 'plain'}
         label={label}
-        selected={isSelected}
-        onPress={() => onChange(multiple ? toggledValues : [value])}
+        selected={values.includes(value)}
+        onPress={() => onChange(multiple ? toggleItem(values, value) : [value])}
       />
     );
   }

@@ -1,6 +1,8 @@
 import { getLocales } from 'expo-localization';
 import languageNames from 'iso-639-1';
 
+import { foldText } from '@/utils/foldText';
+
 import { type ChoiceField, COUNTRY_CODES, GENDERS, getChoiceName, getCountryAliases } from './attributeNames';
 
 export interface ChoiceOption {
@@ -12,14 +14,12 @@ export interface ChoiceOption {
 
 const collator = new Intl.Collator('en');
 
-/** Lower-cases `text`, removes accents, and reduces punctuation to single spaces. */
+/** Folds `text`, and reduces its punctuation to single spaces. */
 function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f.]/g, '')
+  return foldText(text)
+    .replaceAll('.', '')
     .replace(/[\s,()'’-]+/g, ' ')
-    .trim()
-    .toLowerCase();
+    .trim();
 }
 
 function createOption(field: ChoiceField, value: string, aliases: string[]): ChoiceOption {

@@ -8,6 +8,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { OptionRow } from '@/components/ui/OptionRow';
 import type { Role } from '@/services/api/generated/types.gen';
 import { zRole } from '@/services/api/generated/zod.gen';
+import { toggleItem } from '@/utils/toggleItem';
 
 interface RoleOptionsProps {
   roles: Role[];
@@ -25,20 +26,17 @@ export function RoleOptions({ roles, hasError, onChange }: RoleOptionsProps): Re
 
   return (
     <>
-      {zRole.options.map((role) => {
-        const isSelected = roles.includes(role);
-        return (
-          <OptionRow
-            key={role}
-            role="checkbox"
-            label={t(`common:roles.${role}`)}
-            description={t(`roleSetup.roleDescriptions.${role}`)}
-            leading={<IconTile {...ROLE_TILES[role]} />}
-            selected={isSelected}
-            onPress={() => onChange(isSelected ? roles.filter((other) => other !== role) : [...roles, role])}
-          />
-        );
-      })}
+      {zRole.options.map((role) => (
+        <OptionRow
+          key={role}
+          role="checkbox"
+          label={t(`common:roles.${role}`)}
+          description={t(`roleSetup.roleDescriptions.${role}`)}
+          leading={<IconTile {...ROLE_TILES[role]} />}
+          selected={roles.includes(role)}
+          onPress={() => onChange(toggleItem(roles, role))}
+        />
+      ))}
       {hasError && <FieldError message={t('roleSetup.roleRequired')} />}
     </>
   );

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { getErrorMessage } from '@/services/api/apiErrors';
 
 interface SubmitFooterProps {
@@ -14,15 +13,19 @@ interface SubmitFooterProps {
 
 /** The main button of a sign-in or set-up step, with the state of the request that it sends. */
 export function SubmitFooter({ label, mutation, onPress }: SubmitFooterProps): ReactElement {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
 
   return (
     <ActionFooter
       error={mutation.error ? getErrorMessage(mutation.error) : undefined}
-      disabledReason={isOnline ? undefined : t('needsConnection')}
+      disabledReason={offlineReason}
     >
-      <Button label={label} onPress={onPress} busy={mutation.isPending} disabled={!isOnline} />
+      <Button
+        label={label}
+        onPress={onPress}
+        busy={mutation.isPending}
+        disabled={offlineReason !== undefined}
+      />
     </ActionFooter>
   );
 }

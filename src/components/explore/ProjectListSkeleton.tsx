@@ -1,33 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Panel } from '@/components/ui/Panel';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { SkeletonPanels } from '@/components/ui/SkeletonPanels';
 import { spacing } from '@/theme/tokens';
-
-const ROW_COUNT = 5;
 
 export function ProjectListSkeleton(): ReactElement {
   return (
     <Skeleton>
-      {Array.from({ length: ROW_COUNT }, (_, index) => (
-        <Panel key={index}>
-          <View style={styles.summary}>
-            <SkeletonBlock width={40} height={40} radius={10} />
-            <View style={styles.lines}>
-              <SkeletonBlock height={16} />
-              <SkeletonBlock width="60%" height={16} />
-              <SkeletonBlock width="40%" height={12} />
-            </View>
-            <SkeletonBlock width={56} height={22} />
+      <SkeletonPanels panelCount={5}>
+        <View style={styles.summary}>
+          <SkeletonBlock width={40} height={40} radius={10} />
+          <View style={styles.lines}>
+            <SkeletonBlock height={16} />
+            <SkeletonBlock width="60%" height={16} />
+            <SkeletonBlock width="40%" height={12} />
           </View>
-          <View style={styles.footer}>
-            <SkeletonBlock width="48%" />
-            <SkeletonBlock width={96} height={24} />
-          </View>
-        </Panel>
-      ))}
+          <SkeletonBlock width={56} height={22} />
+        </View>
+        <View style={styles.footer}>
+          <SkeletonBlock width="48%" />
+          <SkeletonBlock width={96} height={24} />
+        </View>
+      </SkeletonPanels>
     </Skeleton>
   );
 }

@@ -12,7 +12,6 @@ interface ApplySheetsProps {
   applyFlow: ApplyFlow;
   project: ProjectDetail | undefined;
   viewer: User;
-  isOnline: boolean;
   onShowEligibleProjects: () => void;
 }
 
@@ -21,7 +20,6 @@ export function ApplySheets({
   applyFlow,
   project,
   viewer,
-  isOnline,
   onShowEligibleProjects,
 }: ApplySheetsProps): ReactElement {
   const { step, attributeEditor, closeStep } = applyFlow;
@@ -50,7 +48,6 @@ export function ApplySheets({
           providerName={project.providerName}
           consentText={project.consentText}
           busy={applyFlow.isApplying}
-          isOnline={isOnline}
           onAccept={applyFlow.acceptConsent}
           onClose={closeStep}
         />

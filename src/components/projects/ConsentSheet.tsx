@@ -6,13 +6,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { OptionRow } from '@/components/ui/OptionRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 
 interface ConsentSheetProps {
   visible: boolean;
   providerName: string;
   consentText: string;
   busy: boolean;
-  isOnline: boolean;
   onAccept: () => void;
   onClose: () => void;
 }
@@ -22,14 +22,13 @@ export function ConsentSheet({
   providerName,
   consentText,
   busy,
-  isOnline,
   onAccept,
   onClose,
 }: ConsentSheetProps): ReactElement {
-  const { t } = useTranslation(['project', 'common']);
+  const { t } = useTranslation('project');
   const [isAgreed, setIsAgreed] = useState(false);
   const agreementReason = isAgreed ? undefined : t('consent.disabledReason');
-  const disabledReason = isOnline ? agreementReason : t('common:needsConnection');
+  const disabledReason = useOfflineReason() ?? agreementReason;
 
   return (
     <Sheet

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import type { ApplyFlow } from '@/hooks/projects/useApplyFlow';
 import type { Destination } from '@/navigation/routes';
 import type { ProjectSummary } from '@/services/api/generated/types.gen';
@@ -13,7 +14,6 @@ import { getProjectStanding } from '@/utils/getProjectStanding';
 interface ProjectFooterProps {
   project: ProjectSummary;
   applyFlow: ApplyFlow;
-  isOnline: boolean;
   onOpen: (destination: Destination) => void;
 }
 
@@ -24,8 +24,9 @@ function getDestination({ id, applicationId, applicationState }: ProjectSummary)
 }
 
 /** Project Detail's primary action. */
-export function ProjectFooter({ project, applyFlow, isOnline, onOpen }: ProjectFooterProps): ReactElement {
-  const { t } = useTranslation(['project', 'common']);
+export function ProjectFooter({ project, applyFlow, onOpen }: ProjectFooterProps): ReactElement {
+  const { t } = useTranslation('project');
+  const offlineReason = useOfflineReason();
   const standing = getProjectStanding(project);
 
   switch (standing) {
@@ -33,13 +34,13 @@ export function ProjectFooter({ project, applyFlow, isOnline, onOpen }: ProjectF
       return (
         <ActionFooter
           caption={t('actions.apply.caption')}
-          disabledReason={isOnline ? undefined : t('common:needsConnection')}
+          disabledReason={offlineReason}
           error={applyFlow.error}
         >
           <Button
             label={t('actions.apply.label')}
             busy={applyFlow.isApplying}
-            disabled={!isOnline}
+            disabled={offlineReason !== undefined}
             onPress={applyFlow.startApply}
           />
         </ActionFooter>

@@ -12,7 +12,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StatusBadge } from '@/components/ui/StatusBadge';
 import { i18n } from '@/i18n/i18n';
 import type { ConditionField, ProjectDetail, ProviderRecord, User } from '@/services/api/generated/types.gen';
-import { formatDayInline, formatTime } from '@/utils/formatDate';
+import { formatDayInline, formatTime, getLastOpenTime } from '@/utils/formatDate';
 import { formatDuration } from '@/utils/formatDuration';
 import { formatPercent } from '@/utils/formatNumber';
 import { getProjectStanding } from '@/utils/getProjectStanding';
@@ -27,7 +27,6 @@ interface ProjectSectionsProps {
   onAddAttribute: (field: ConditionField) => void;
 }
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 const SECONDS_PER_HOUR = 3600;
 
 function describeProviderRecord(record: ProviderRecord | null): string {
@@ -45,8 +44,7 @@ export function ProjectSections({ project, viewer, onAddAttribute }: ProjectSect
   const standing = getProjectStanding(project);
   const isOpen = standing === 'open';
   const sharedFields = getConditionFields(project.conditions);
-  // "Jan 24 at 11:59 PM" is clearer than "Jan 25 at 12:00 AM".
-  const lastMinute = Date.parse(project.closesAt) - MILLISECONDS_PER_MINUTE;
+  const lastOpenTime = getLastOpenTime(project.closesAt);
 
   return (
     <>
@@ -81,7 +79,7 @@ export function ProjectSections({ project, viewer, onAddAttribute }: ProjectSect
         {(isOpen || standing === 'inProgress') && (
           <ListItem
             icon={CalendarClock}
-            title={t('closing.title', { day: formatDayInline(lastMinute), time: formatTime(lastMinute) })}
+            title={t('closing.title', { day: formatDayInline(lastOpenTime), time: formatTime(lastOpenTime) })}
             subtitle={t('closing.subtitle')}
           />
         )}

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Panel } from '@/components/ui/Panel';
 import { QueryContent, type QueryState } from '@/components/ui/QueryContent';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { SkeletonPanels } from '@/components/ui/SkeletonPanels';
 import type { Results } from '@/services/api/generated/types.gen';
 
 interface ResultsStatusProps {
@@ -20,14 +20,12 @@ export function ResultsStatus({ query }: ResultsStatusProps): ReactElement {
   const skeleton = (
     <Skeleton>
       <SkeletonBlock width="45%" />
-      {[0, 1].map((panelIndex) => (
-        <Panel key={panelIndex}>
-          <SkeletonBlock width="80%" height={16} />
-          {(['90%', '55%', '30%', '15%'] as const).map((width) => (
-            <SkeletonBlock key={width} width={width} height={20} />
-          ))}
-        </Panel>
-      ))}
+      <SkeletonPanels panelCount={2}>
+        <SkeletonBlock width="80%" height={16} />
+        {(['90%', '55%', '30%', '15%'] as const).map((width) => (
+          <SkeletonBlock key={width} width={width} height={20} />
+        ))}
+      </SkeletonPanels>
     </Skeleton>
   );
 

@@ -11,7 +11,7 @@ export function ApplicationSkeleton(): ReactElement {
       <SkeletonBlock width="85%" height={24} />
       <SkeletonBlock width="45%" />
       <SkeletonBlock height={68} radius={radii.panel} />
-      <SkeletonRows rowCount={4} showTile />
+      <SkeletonRows rowCount={4} />
     </Skeleton>
   );
 }

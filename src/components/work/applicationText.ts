@@ -1,6 +1,6 @@
 import { i18n } from '@/i18n/i18n';
 import type { ApplicationSummary } from '@/services/api/generated/types.gen';
-import { formatDate, formatDayInline, formatTime } from '@/utils/formatDate';
+import { formatDate, formatDayInline, formatTime, getLastOpenTime } from '@/utils/formatDate';
 
 const t = i18n.getFixedT(null, 'work');
 
@@ -8,8 +8,7 @@ const t = i18n.getFixedT(null, 'work');
 export function describeStateDate({ state, stateChangedAt, project }: ApplicationSummary): string {
   if (state !== 'inProgress') return t(`dates.${state}`, { date: formatDayInline(stateChangedAt) });
 
-  // `closesAt` is the first closed instant, which would read as 12:00 AM of the following day.
-  const lastOpenTime = Date.parse(project.closesAt) - 1;
+  const lastOpenTime = getLastOpenTime(project.closesAt);
   const date = t('dayAndTime', { day: formatDayInline(lastOpenTime), time: formatTime(lastOpenTime) });
   return t('dates.inProgress', { date });
 }

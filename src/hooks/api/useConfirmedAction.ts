@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { getErrorMessage } from '@/services/api/apiErrors';
 
 /** The props of a sheet that confirms a request. */
@@ -24,8 +23,7 @@ export function useConfirmedAction<Input = void>(
   sendRequest: (input: Input) => Promise<unknown>,
   onSuccess?: () => void,
 ): ConfirmedAction<Input> {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const [status, setStatus] = useState<'closed' | 'open' | 'busy'>('closed');
   const [error, setError] = useState<string>();
 
@@ -52,7 +50,7 @@ export function useConfirmedAction<Input = void>(
       visible: status !== 'closed',
       busy: status === 'busy',
       error,
-      disabledReason: isOnline ? undefined : t('needsConnection'),
+      disabledReason: offlineReason,
       onConfirm: (input) => void confirmAction(input),
       onClose: () => {
         if (status !== 'busy') setStatus('closed');

@@ -1,8 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { type ConfirmedAction, useConfirmedAction } from '@/hooks/api/useConfirmedAction';
-import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { closeProject } from '@/services/api/generated/sdk.gen';
+
+import { storeOwnedProject } from './storeOwnedProject';
 
 export function useCloseProject(projectId: string, onClosed: () => void): ConfirmedAction {
   const queryClient = useQueryClient();
@@ -10,7 +11,7 @@ export function useCloseProject(projectId: string, onClosed: () => void): Confir
 
   const { mutateAsync } = useMutation({
     mutationFn: async () => (await closeProject({ path })).data,
-    onSuccess: (project) => queryClient.setQueryData(getOwnedProjectOptions({ path }).queryKey, project),
+    onSuccess: (project) => storeOwnedProject(queryClient, project),
     meta: { invalidates: ['listOwnedProjects', 'getOwnedProject', 'searchProjects', 'getProject'] },
   });
 

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { SaveState } from '@/components/profile/SaveActions';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { getErrorMessage } from '@/services/api/apiErrors';
 import type { ProfileUpdateInput, User } from '@/services/api/generated/types.gen';
 
@@ -19,8 +18,7 @@ interface ProfileEditor<Field> {
 export function useProfileEditor<Field extends keyof ProfileUpdateInput>(
   onSaved?: (user: User) => void,
 ): ProfileEditor<Field> {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const update = useUpdateProfile();
   const [editedField, setEditedField] = useState<Field | null>(null);
 
@@ -44,7 +42,7 @@ export function useProfileEditor<Field extends keyof ProfileUpdateInput>(
     sheetProps: {
       busy: update.isPending,
       error: update.isError ? getErrorMessage(update.error) : undefined,
-      disabledReason: isOnline ? undefined : t('needsConnection'),
+      disabledReason: offlineReason,
       onSave: saveChanges,
       onClose: () => {
         if (!update.isPending) setEditedField(null);

@@ -1,12 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { useConfirmedAction, type ConfirmedAction } from '@/hooks/api/useConfirmedAction';
-import { hideProviderMutation } from '@/services/api/generated/@tanstack/react-query.gen';
+import { useSetProviderHidden } from '@/hooks/profile/useSetProviderHidden';
 
 export function useHideProvider(providerId: string, onHidden: () => void): ConfirmedAction {
-  const { mutateAsync } = useMutation({
-    ...hideProviderMutation(),
-    meta: { invalidates: ['searchProjects', 'countProjects', 'listHiddenProviders'] },
-  });
-  return useConfirmedAction(() => mutateAsync({ path: { id: providerId } }), onHidden);
+  const { mutateAsync } = useSetProviderHidden();
+  return useConfirmedAction(() => mutateAsync({ providerId, isHidden: true }), onHidden);
 }

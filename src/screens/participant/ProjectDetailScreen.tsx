@@ -14,7 +14,6 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { StaleDataNotice } from '@/components/ui/StaleDataNotice';
 import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useApplyFlow } from '@/hooks/projects/useApplyFlow';
 import { useProject } from '@/hooks/projects/useProject';
@@ -29,7 +28,6 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
   const { projectId } = route.params;
   const { t } = useTranslation('project');
   const viewer = useCurrentUser();
-  const isOnline = useIsOnline();
   const openDestination = useOpenDestination();
   const { query, summary } = useProject(projectId);
   const applyFlow = useApplyFlow({
@@ -70,16 +68,7 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
           actions={query.data && !query.data.isOwn && <ProjectMenu project={query.data} />}
         />
       }
-      footer={
-        summary && (
-          <ProjectFooter
-            project={summary}
-            applyFlow={applyFlow}
-            isOnline={isOnline}
-            onOpen={openDestination}
-          />
-        )
-      }
+      footer={summary && <ProjectFooter project={summary} applyFlow={applyFlow} onOpen={openDestination} />}
       onRefresh={query.refetch}
     >
       {query.data && <StaleDataNotice query={query} onRetry={query.refetch} />}
@@ -97,7 +86,6 @@ export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'Proj
         applyFlow={applyFlow}
         project={query.data}
         viewer={viewer}
-        isOnline={isOnline}
         onShowEligibleProjects={showEligibleProjects}
       />
     </ScreenLayout>

@@ -16,9 +16,11 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useToast } from '@/components/ui/useToast';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useAccountDeletion } from '@/hooks/profile/useAccountDeletion';
-import { useHiddenProviders, useSetProviderHidden } from '@/hooks/profile/useHiddenProviders';
+import { useHiddenProviders } from '@/hooks/profile/useHiddenProviders';
+import { useSetProviderHidden } from '@/hooks/profile/useSetProviderHidden';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import type { RootScreenProps } from '@/navigation/routes';
 import { getErrorMessage } from '@/services/api/apiErrors';
@@ -26,9 +28,10 @@ import type { HiddenProvider } from '@/services/api/generated/types.gen';
 import { formatFullDate } from '@/utils/formatDate';
 
 export function AccountScreen({ navigation }: RootScreenProps<'Account'>): ReactElement {
-  const { t } = useTranslation(['profile', 'common']);
+  const { t } = useTranslation('profile');
   const user = useCurrentUser();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const showToast = useToast();
   const openDestination = useOpenDestination();
   const hiddenProviders = useHiddenProviders();
@@ -96,7 +99,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
       <AccountDeletionSheet
         {...accountDeletion}
         visible={isConfirmingDeletion}
-        disabledReason={isOnline ? undefined : t('common:needsConnection')}
+        disabledReason={offlineReason}
         onSetUpPayouts={openPayoutSetup}
         onClose={() => setIsConfirmingDeletion(false)}
       />

@@ -22,6 +22,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useToast } from '@/components/ui/useToast';
 import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useNotificationBell } from '@/hooks/notifications/useNotificationBell';
 import { useBatchApproval } from '@/hooks/review/useBatchApproval';
@@ -39,6 +40,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
   const { t } = useTranslation(['review', 'common']);
   const rootNavigation = useRootNavigation();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const bell = useNotificationBell();
   const queue = useReviewQueue(projectId);
   const submissions = queue.items ?? [];
@@ -94,7 +96,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
   const footer = isSelecting && (
     <SelectionFooter
       total={calculateBatchTotal(selectedBatch)}
-      disabledReason={isOnline ? undefined : t('common:needsConnection')}
+      disabledReason={offlineReason}
       onApprove={() => approval.openSheet(selectedBatch)}
     />
   );

@@ -11,6 +11,7 @@ import { Panel } from '@/components/ui/Panel';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { SkeletonBlock } from '@/components/ui/SkeletonBlock';
+import { SkeletonPanels } from '@/components/ui/SkeletonPanels';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useOwnedProject } from '@/hooks/ownedProjects/useOwnedProject';
@@ -55,13 +56,11 @@ export function TextAnswersScreen({ route, navigation }: RootScreenProps<'TextAn
         )}
         skeleton={
           <Skeleton>
-            {[0, 1, 2, 3, 4].map((index) => (
-              <Panel key={index}>
-                <SkeletonBlock />
-                <SkeletonBlock width="75%" />
-                <SkeletonBlock width="45%" height={12} />
-              </Panel>
-            ))}
+            <SkeletonPanels panelCount={5}>
+              <SkeletonBlock />
+              <SkeletonBlock width="75%" />
+              <SkeletonBlock width="45%" height={12} />
+            </SkeletonPanels>
           </Skeleton>
         }
         empty={

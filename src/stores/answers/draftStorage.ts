@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Task } from '@/services/api/generated/types.gen';
+import { listStorageKeys } from '@/stores/listStorageKeys';
 import type { DraftAnswer } from '@/utils/answers/draftAnswer';
 
 import { removeEntries, writeEntry } from './storageWriter';
@@ -89,7 +90,7 @@ function parseEntry(text: string | null): DraftEntry[] {
 }
 
 export async function readDrafts(userId: string): Promise<AnswerDrafts> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(getAccountPrefix(userId)));
+  const keys = await listStorageKeys(getAccountPrefix(userId));
   const entries = (await AsyncStorage.multiGet(keys)).flatMap(([, text]) => parseEntry(text));
   const applications: Record<string, StoredApplication> = {};
   const answers: Record<string, Record<string, DraftAnswer>> = {};

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { deleteStoredCache } from '@/services/api/queryPersistence';
+import { listStorageKeys } from '@/stores/listStorageKeys';
 
 import { useAnswerDraftStore } from './useAnswerDraftStore';
 
@@ -40,6 +41,6 @@ export async function removeEntries(keyPrefix: string): Promise<void> {
   }
   if (unconfirmedWrites.size === 0) updateStorageError(false);
 
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+  const keys = await listStorageKeys(keyPrefix);
   if (keys.length > 0) await AsyncStorage.multiRemove(keys);
 }

@@ -16,7 +16,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { StaleDataNotice } from '@/components/ui/StaleDataNotice';
 import { useToast } from '@/components/ui/useToast';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useOwnedProjectActions } from '@/hooks/ownedProjects/useOwnedProjectActions';
 import { useResults } from '@/hooks/results/useResults';
@@ -33,9 +33,9 @@ interface OwnedProjectContentProps {
 
 /** `OwnedProjectScreen` once its project has loaded. */
 export function OwnedProjectContent({ project, query }: OwnedProjectContentProps): ReactElement {
-  const { t } = useTranslation(['provider', 'common']);
+  const { t } = useTranslation('provider');
   const navigation = useRootNavigation();
-  const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const actions = useOwnedProjectActions(project, useToast());
   const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
   const [openSheet, setOpenSheet] = useState<OwnedProjectSheet | null>(null);
@@ -100,7 +100,7 @@ export function OwnedProjectContent({ project, query }: OwnedProjectContentProps
           project={project}
           isShowingResults={isShowingResults}
           actions={actions}
-          disabledReason={isOnline ? undefined : t('common:needsConnection')}
+          disabledReason={offlineReason}
           onExport={() => setOpenSheet('export')}
         />
       }
