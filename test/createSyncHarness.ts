@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
 import { configureHttpClient } from '@/services/api/httpClient';
-import { editAnswer, loadAnswerDrafts } from '@/stores/answerDrafts';
+import { editAnswer, loadAnswerDrafts } from '@/stores/answers/answerDrafts';
 import { startAnswerSync } from '@/stores/answers/answerSync';
 import { downloadApplication } from '@/stores/answers/downloadApplication';
 import { useAnswerDraftStore } from '@/stores/answers/useAnswerDraftStore';

@@ -3,8 +3,8 @@ import { signOut } from '@/services/api/generated/sdk.gen';
 import type { User } from '@/services/api/generated/types.gen';
 import { deleteStoredCache } from '@/services/api/queryPersistence';
 import type { TokenStorage } from '@/services/device/deviceServices';
+import { clearAnswerDrafts } from '@/stores/answers/answerDrafts';
 
-import { clearAnswerDrafts } from './answerDrafts';
 import { clearEditorDrafts } from './editorDrafts';
 import { resetExploreStore } from './useExploreStore';
 import { usePreferencesStore } from './usePreferencesStore';

@@ -11,7 +11,7 @@ import { ConditionRow } from './ConditionRow';
 
 interface ConditionListProps {
   conditions: readonly DisplayCondition[];
-  /** Adds each condition's status and the viewer's own value, and lists obstacles first. */
+  /** Adds each condition's status and the viewer's own value, and lists unmet and missing ones first. */
   viewer?: User;
   onAddAttribute?: (field: ConditionField) => void;
 }

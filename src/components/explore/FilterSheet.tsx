@@ -28,14 +28,14 @@ const MINUTE_PRESETS = [5, 10, 20, 60];
 
 export function FilterSheet({ draft, projectCount, onApply }: FilterSheetProps): ReactElement {
   const { t } = useTranslation(['explore', 'common']);
-  const { filters, update, rewardError } = draft;
+  const { filters, updateFilters, rewardError } = draft;
 
   return (
     <Sheet
       visible={draft.isOpen}
-      onClose={draft.close}
+      onClose={draft.closeSheet}
       title={t('filters.title')}
-      headerAction={<Button variant="text" label={t('filters.reset')} onPress={draft.reset} />}
+      headerAction={<Button variant="text" label={t('filters.reset')} onPress={draft.resetFilters} />}
       footer={
         <Button
           label={
@@ -46,7 +46,7 @@ export function FilterSheet({ draft, projectCount, onApply }: FilterSheetProps):
           disabled={rewardError !== undefined}
           onPress={() => {
             onApply(filters);
-            draft.close();
+            draft.closeSheet();
           }}
         />
       }
@@ -56,7 +56,7 @@ export function FilterSheet({ draft, projectCount, onApply }: FilterSheetProps):
           label={t('filters.eligibleOnly')}
           description={t('filters.eligibleOnlyHint')}
           value={filters.eligibleOnly}
-          onChange={(eligibleOnly) => update({ eligibleOnly })}
+          onChange={(eligibleOnly) => updateFilters({ eligibleOnly })}
         />
       </View>
       <MinRewardChoice draft={draft} />
@@ -67,7 +67,7 @@ export function FilterSheet({ draft, projectCount, onApply }: FilterSheetProps):
           ...MINUTE_PRESETS.map((value) => ({ value, label: formatMinutes(value) })),
         ]}
         value={filters.maxMinutes}
-        onChange={(maxMinutes) => update({ maxMinutes })}
+        onChange={(maxMinutes) => updateFilters({ maxMinutes })}
       />
       <View style={styles.category}>
         <AppText variant="overline" tone="muted">
@@ -81,14 +81,14 @@ export function FilterSheet({ draft, projectCount, onApply }: FilterSheetProps):
             { value: 'academic', label: t('common:categories.academic') },
           ]}
           value={filters.category ?? 'all'}
-          onChange={(category) => update({ category: category === 'all' ? null : category })}
+          onChange={(category) => updateFilters({ category: category === 'all' ? null : category })}
         />
       </View>
       <PillChoice
         label={t('sort.title')}
         options={zProjectSortInput.options.map((value) => ({ value, label: t(`sort.${value}`) }))}
         value={filters.sort}
-        onChange={(sort) => update({ sort })}
+        onChange={(sort) => updateFilters({ sort })}
       />
     </Sheet>
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryTile } from '@/components/projects/CategoryTile';
-import { shouldCompleteProfile, useViewerBadge } from '@/components/projects/useViewerBadge';
+import { shouldCompleteProfile, getViewerBadge } from '@/components/projects/viewerBadge';
 import { AppText } from '@/components/ui/AppText';
 import { IconText } from '@/components/ui/IconText';
 import { Panel } from '@/components/ui/Panel';
@@ -25,7 +25,7 @@ const LOW_SLOT_COUNT = 5;
 
 export const ProjectRow = memo(function ProjectRow({ project, onPress }: ProjectRowProps): ReactElement {
   const { t } = useTranslation('project');
-  const badge = useViewerBadge(project);
+  const badge = getViewerBadge(project);
   const isNarrowScreen = useIsNarrowScreen();
   const slotsLeft = project.slots - project.slotsFilled;
 

@@ -9,7 +9,7 @@ import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import type { ApplyFlow } from '@/hooks/projects/useApplyFlow';
 import type { Destination } from '@/navigation/routes';
 import type { ProjectSummary } from '@/services/api/generated/types.gen';
-import { getProjectStanding } from '@/utils/getProjectStanding';
+import { getViewerStatus } from '@/utils/getViewerStatus';
 
 interface ProjectFooterProps {
   project: ProjectSummary;
@@ -27,9 +27,9 @@ function getDestination({ id, applicationId, applicationState }: ProjectSummary)
 export function ProjectFooter({ project, applyFlow, onOpen }: ProjectFooterProps): ReactElement {
   const { t } = useTranslation('project');
   const offlineReason = useOfflineReason();
-  const standing = getProjectStanding(project);
+  const viewerStatus = getViewerStatus(project);
 
-  switch (standing) {
+  switch (viewerStatus) {
     case 'open':
       return (
         <ActionFooter
@@ -51,7 +51,7 @@ export function ProjectFooter({ project, applyFlow, onOpen }: ProjectFooterProps
     case 'withdrawn':
       return (
         <ActionFooter>
-          <Notice tone="warning" icon={Lock} message={t(`actions.${standing}.caption`)} />
+          <Notice tone="warning" icon={Lock} message={t(`actions.${viewerStatus}.caption`)} />
           <Button
             variant="secondary"
             label={t('actions.findOthers')}
@@ -61,10 +61,10 @@ export function ProjectFooter({ project, applyFlow, onOpen }: ProjectFooterProps
       );
     default:
       return (
-        <ActionFooter caption={t(`actions.${standing}.caption`)}>
+        <ActionFooter caption={t(`actions.${viewerStatus}.caption`)}>
           <Button
-            variant={standing === 'inProgress' ? 'primary' : 'secondary'}
-            label={t(`actions.${standing}.label`)}
+            variant={viewerStatus === 'inProgress' ? 'primary' : 'secondary'}
+            label={t(`actions.${viewerStatus}.label`)}
             onPress={() => onOpen(getDestination(project))}
           />
         </ActionFooter>

@@ -15,11 +15,11 @@ import type { ConditionField, ProjectDetail, ProviderRecord, User } from '@/serv
 import { formatDayInline, formatTime, getLastOpenTime } from '@/utils/formatDate';
 import { formatDuration } from '@/utils/formatDuration';
 import { formatPercent } from '@/utils/formatNumber';
-import { getProjectStanding } from '@/utils/getProjectStanding';
+import { getViewerStatus } from '@/utils/getViewerStatus';
 
 import { CategoryTile } from './CategoryTile';
 import { ProjectDescription } from './ProjectDescription';
-import { useViewerBadge } from './useViewerBadge';
+import { getViewerBadge } from './viewerBadge';
 
 interface ProjectSectionsProps {
   project: ProjectDetail;
@@ -40,9 +40,9 @@ function describeProviderRecord(record: ProviderRecord | null): string {
 /** The part of Project Detail that a list row does not hold. */
 export function ProjectSections({ project, viewer, onAddAttribute }: ProjectSectionsProps): ReactElement {
   const { t } = useTranslation('project');
-  const badge = useViewerBadge(project);
-  const standing = getProjectStanding(project);
-  const isOpen = standing === 'open';
+  const badge = getViewerBadge(project);
+  const viewerStatus = getViewerStatus(project);
+  const isOpen = viewerStatus === 'open';
   const sharedFields = getConditionFields(project.conditions);
   const lastOpenTime = getLastOpenTime(project.closesAt);
 
@@ -51,7 +51,7 @@ export function ProjectSections({ project, viewer, onAddAttribute }: ProjectSect
       {project.description !== '' && <ProjectDescription description={project.description} />}
       <SectionLabel
         label={t('conditionsTitle')}
-        trailing={standing !== 'full' && standing !== 'closed' && <StatusBadge {...badge} />}
+        trailing={viewerStatus !== 'full' && viewerStatus !== 'closed' && <StatusBadge {...badge} />}
       />
       <ConditionList
         conditions={project.conditions}
@@ -76,7 +76,7 @@ export function ProjectSections({ project, viewer, onAddAttribute }: ProjectSect
               : t('privacy.withAttributes', { attributes: describeFields(sharedFields) })
           }
         />
-        {(isOpen || standing === 'inProgress') && (
+        {(isOpen || viewerStatus === 'inProgress') && (
           <ListItem
             icon={CalendarClock}
             title={t('closing.title', { day: formatDayInline(lastOpenTime), time: formatTime(lastOpenTime) })}

@@ -30,7 +30,8 @@ export function ReportProjectSheet({
     countCodePoints(details) > MAX_DETAILS_LENGTH
       ? t('report.detailsTooLong', { maxLength: MAX_DETAILS_LENGTH })
       : undefined;
-  const obstacle = disabledReason ?? (reason === undefined ? t('report.reasonRequired') : undefined);
+  const sendDisabledReason =
+    disabledReason ?? (reason === undefined ? t('report.reasonRequired') : undefined);
 
   return (
     <Sheet
@@ -38,11 +39,11 @@ export function ReportProjectSheet({
       onClose={onClose}
       title={t('report.title')}
       footer={
-        <ActionGroup disabledReason={obstacle} error={error}>
+        <ActionGroup disabledReason={sendDisabledReason} error={error}>
           <Button
             label={t('report.send')}
             busy={busy}
-            disabled={obstacle !== undefined || detailsError !== undefined}
+            disabled={sendDisabledReason !== undefined || detailsError !== undefined}
             onPress={() => {
               if (reason) onConfirm({ reason, details });
             }}

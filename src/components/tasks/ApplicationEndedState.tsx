@@ -18,7 +18,7 @@ const APPEARANCES = {
   submitted: { icon: Send, tone: 'success' },
 } as const;
 
-/** Takes the Task Runner's place when its application can no longer be answered. */
+/** Replaces the Task Runner when its application can no longer be answered. */
 export function ApplicationEndedState({ state, onOpenMyWork }: ApplicationEndedStateProps): ReactElement {
   const { t } = useTranslation('tasks', { keyPrefix: 'ended' });
   const cause = state === 'approved' || state === 'rejected' ? 'submitted' : state;

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconText } from '@/components/ui/IconText';
-import type { SaveStatus } from '@/hooks/answers/useAnswerDraft';
+import type { SaveStatus } from '@/hooks/answers/useSaveStatus';
 
 interface SaveStatusLabelProps {
   status: SaveStatus;

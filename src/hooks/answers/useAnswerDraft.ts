@@ -1,6 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
 
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import {
   type AnswerDrafts,
@@ -8,8 +7,6 @@ import {
   useAnswerDraftStore,
 } from '@/stores/answers/useAnswerDraftStore';
 import type { DraftAnswers } from '@/utils/answers/draftAnswer';
-
-export type SaveStatus = 'saved' | 'saving' | 'onPhone' | 'notSaved';
 
 export interface AnswerDraft extends StoredApplication {
   answers: DraftAnswers;
@@ -30,19 +27,4 @@ export function useAnswerDraft(applicationId: string): AnswerDraft | undefined {
     const application = applications[applicationId];
     return application && { ...application, answers: answers[applicationId] ?? NO_ANSWERS };
   });
-}
-
-export function useHasStorageError(): boolean {
-  return useAnswerDraftStore((state) => state.hasStorageError);
-}
-
-export function useSaveStatus(answers: DraftAnswers = NO_ANSWERS): SaveStatus {
-  const isOnline = useIsOnline();
-  const hasStorageError = useHasStorageError();
-  const hasSyncError = useAnswerDraftStore((state) => state.hasSyncError);
-  const statuses = Object.values(answers).map(({ status }) => status);
-
-  if (statuses.every((status) => status === 'synced')) return 'saved';
-  if (statuses.includes('pending') && isOnline && !hasSyncError) return 'saving';
-  return hasStorageError ? 'notSaved' : 'onPhone';
 }

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import { useRefreshApplication } from '@/hooks/work/useApplication';
-import { loadAnswerDrafts } from '@/stores/answerDrafts';
+import { loadAnswerDrafts } from '@/stores/answers/answerDrafts';
 import { startAnswerSync } from '@/stores/answers/answerSync';
 import { retryFailedWrites } from '@/stores/answers/storageWriter';
 import { useAnswerDraftStore } from '@/stores/answers/useAnswerDraftStore';

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { getApplicationQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { Application } from '@/services/api/generated/types.gen';
-import { receiveApplication } from '@/stores/answerDrafts';
+import { receiveApplication } from '@/stores/answers/answerDrafts';
 
 /** Returns a function for the result of Apply, Submit or Withdraw, which updates the phone's copy. */
 export function useStoreApplication(): (application: Application) => Promise<void> {

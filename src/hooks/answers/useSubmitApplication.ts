@@ -2,13 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 
 import { getRefusal } from '@/services/api/apiErrors';
 import { submitApplicationMutation } from '@/services/api/generated/@tanstack/react-query.gen';
-import { recordSaveResults } from '@/stores/answerDrafts';
+import { recordSaveResults } from '@/stores/answers/answerDrafts';
 
 import type { AnswerDraft } from './useAnswerDraft';
 import { useStoreApplication } from './useStoreApplication';
 
 export interface ApplicationSubmission {
-  submit: (draft: AnswerDraft) => void;
+  submitDraft: (draft: AnswerDraft) => void;
   isPending: boolean;
   /** True after any attempt. One whose response was lost may have succeeded. */
   wasAttempted: boolean;
@@ -30,7 +30,7 @@ export function useSubmitApplication(): ApplicationSubmission {
     },
   });
 
-  function submit({ summary, tasks, answers }: AnswerDraft): void {
+  function submitDraft({ summary, tasks, answers }: AnswerDraft): void {
     // Every task is sent, so the submission does not depend on which drafts have synced.
     const submittedAnswers = tasks.map(({ id }) => ({
       taskId: id,
@@ -40,5 +40,5 @@ export function useSubmitApplication(): ApplicationSubmission {
     mutate({ path: { id: summary.id }, body: { answers: submittedAnswers } });
   }
 
-  return { submit, isPending, wasAttempted: !isIdle, error };
+  return { submitDraft, isPending, wasAttempted: !isIdle, error };
 }

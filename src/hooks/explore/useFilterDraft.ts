@@ -12,10 +12,10 @@ export interface FilterDraft {
   /** The typed minimum reward, or null while a preset is selected. */
   rewardText: string | null;
   rewardError: string | undefined;
-  open: () => void;
-  close: () => void;
-  reset: () => void;
-  update: (changes: Partial<ProjectFilters>) => void;
+  openSheet: () => void;
+  closeSheet: () => void;
+  resetFilters: () => void;
+  updateFilters: (changes: Partial<ProjectFilters>) => void;
   selectRewardPreset: (cents: number | null) => void;
   setRewardText: (text: string) => void;
 }
@@ -56,13 +56,13 @@ export function useFilterDraft(appliedFilters: ProjectFilters): FilterDraft {
     filters: typedReward ? { ...filters, minRewardCents: typedReward.cents } : filters,
     rewardText,
     rewardError: typedReward?.error,
-    open: () => {
+    openSheet: () => {
       loadFilters(appliedFilters);
       setIsOpen(true);
     },
-    close: () => setIsOpen(false),
-    reset: () => loadFilters(DEFAULT_FILTERS),
-    update: (changes) => setFilters({ ...filters, ...changes }),
+    closeSheet: () => setIsOpen(false),
+    resetFilters: () => loadFilters(DEFAULT_FILTERS),
+    updateFilters: (changes) => setFilters({ ...filters, ...changes }),
     selectRewardPreset: (minRewardCents) => loadFilters({ ...filters, minRewardCents }),
     setRewardText,
   };

@@ -37,11 +37,11 @@ export function useProjectSearch(text: string, filters: ProjectFilters): Project
     ...(text !== '' && { gcTime: TRANSIENT_GC_TIME_MS }),
   });
 
-  const hasLostServer =
+  const hasConnectionError =
     query.isError &&
     !query.isFetchNextPageError &&
     ['timeout', 'unreachable'].includes(getErrorKind(query.error));
-  const isUnreachable = !isOnline || hasLostServer;
+  const isUnreachable = !isOnline || hasConnectionError;
   const hasOwnResults = items !== undefined && !query.isPlaceholderData;
   const saved = isUnreachable && !hasOwnResults ? getSavedProjects(queryClient) : undefined;
   const projects = saved ? searchSavedProjects(saved.projects, text, filters) : items;

@@ -46,9 +46,9 @@ export function useMyWork(): MyWork {
   // Downloads work done on another phone for offline use, and drops drafts whose application ended.
   const refreshOutdatedDrafts = useEffectEvent(() => {
     const inProgress = listed.filter(({ state }) => state === 'inProgress');
-    const behind = inProgress.filter(({ id, answeredCount }) => answeredCount > (answeredCounts[id] ?? -1));
+    const outdated = inProgress.filter(({ id, answeredCount }) => answeredCount > (answeredCounts[id] ?? -1));
     const ended = stored.filter(({ id }) => !inProgress.some((application) => application.id === id));
-    void Promise.allSettled([...behind, ...ended].map(({ id }) => refreshApplication(id)));
+    void Promise.allSettled([...outdated, ...ended].map(({ id }) => refreshApplication(id)));
   });
   const fetchedAt = query.isFetchedAfterMount && query.isSuccess ? query.dataUpdatedAt : undefined;
   useEffect(() => {

@@ -6,8 +6,8 @@ import { AttributeList } from '@/components/attributes/AttributeList';
 import { AttributeSheet } from '@/components/attributes/AttributeSheet';
 import { type AttributeName, countFilledAttributes } from '@/components/attributes/profileAttributes';
 import { SetupHeader } from '@/components/auth/SetupHeader';
+import { StepFooter } from '@/components/auth/StepFooter';
 import { StepIntro } from '@/components/auth/StepIntro';
-import { SubmitFooter } from '@/components/auth/SubmitFooter';
 import { Notice } from '@/components/ui/Notice';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { useProfileEditor } from '@/hooks/profile/useProfileEditor';
@@ -32,7 +32,7 @@ export function AttributeSetupScreen({ navigation, route }: RootScreenProps<'Att
         />
       }
       footer={
-        <SubmitFooter
+        <StepFooter
           label={t(countFilledAttributes(user) === 0 ? 'roleSetup.skip' : 'roleSetup.finish')}
           mutation={update}
           onPress={() => update.mutate(route.params)}

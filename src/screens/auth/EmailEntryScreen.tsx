@@ -4,8 +4,8 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { StepFooter } from '@/components/auth/StepFooter';
 import { StepIntro } from '@/components/auth/StepIntro';
-import { SubmitFooter } from '@/components/auth/SubmitFooter';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { TextField } from '@/components/ui/TextField';
@@ -35,7 +35,7 @@ export function EmailEntryScreen({ navigation }: RootScreenProps<'EmailEntry'>):
     <ScreenLayout
       header={<StackHeader onBack={() => navigation.goBack()} />}
       footer={
-        <SubmitFooter label={t('email.sendCode')} mutation={codeRequest} onPress={() => void sendCode()} />
+        <StepFooter label={t('email.sendCode')} mutation={codeRequest} onPress={() => void sendCode()} />
       }
     >
       <StepIntro title={t('email.title')} description={t('email.description')} />

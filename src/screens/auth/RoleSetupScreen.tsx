@@ -9,8 +9,8 @@ import { z } from 'zod';
 
 import { RoleOptions } from '@/components/auth/RoleOptions';
 import { SetupHeader } from '@/components/auth/SetupHeader';
+import { StepFooter } from '@/components/auth/StepFooter';
 import { StepIntro } from '@/components/auth/StepIntro';
-import { SubmitFooter } from '@/components/auth/SubmitFooter';
 import { displayNameSchema } from '@/components/profile/displayNameSchema';
 import { NameField } from '@/components/profile/NameField';
 import { Notice } from '@/components/ui/Notice';
@@ -55,7 +55,7 @@ export function RoleSetupScreen({ navigation }: RootScreenProps<'RoleSetup'>): R
         />
       }
       footer={
-        <SubmitFooter
+        <StepFooter
           label={t('common:actions.continue')}
           mutation={update}
           onPress={() => void submitForm()}

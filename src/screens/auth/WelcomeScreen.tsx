@@ -31,7 +31,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>): React
           </View>
           <WelcomeIllustration />
         </View>
-        <View style={styles.pitch}>
+        <View style={styles.introduction}>
           <AppText variant="titleLarge" role="heading" style={styles.title}>
             {t('welcome.title')}
           </AppText>
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: sizes.screenPadding,
     paddingTop: spacing.lg,
   },
-  pitch: { gap: spacing.sm, padding: sizes.screenPadding, paddingBottom: spacing.sm },
+  introduction: { gap: spacing.sm, padding: sizes.screenPadding, paddingBottom: spacing.sm },
   title: { fontSize: 32, lineHeight: 37 },
   actions: { gap: spacing.md, paddingHorizontal: sizes.screenPadding, paddingVertical: spacing.md },
 });

@@ -15,11 +15,11 @@ import { StaleDataNotice } from '@/components/ui/StaleDataNotice';
 import { ApplicationOverview } from '@/components/work/ApplicationOverview';
 import { ApplicationSkeleton } from '@/components/work/ApplicationSkeleton';
 import { getSupportSubject } from '@/components/work/applicationText';
-import { useWithdrawApplication } from '@/hooks/applications/useWithdrawApplication';
 import { useSupportContact } from '@/hooks/help/useSupportContact';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import { useApplicationDetail } from '@/hooks/work/useApplicationDetail';
+import { useWithdrawApplication } from '@/hooks/work/useWithdrawApplication';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { Application } from '@/services/api/generated/types.gen';
 
@@ -44,7 +44,7 @@ export function ApplicationDetailScreen({
           <Button
             label={t('continue')}
             onPress={() => navigation.push('TaskRunner', { applicationId })}
-            style={styles.wide}
+            style={styles.continueButton}
           />
         </ActionFooter>
       );
@@ -111,5 +111,5 @@ export function ApplicationDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  wide: { flex: 1 },
+  continueButton: { flex: 1 },
 });

@@ -79,7 +79,7 @@ export function ExploreScreen(): ReactElement {
         onSubmit={addRecentSearch}
         onClearRecentSearches={clearRecentSearches}
       />
-      <FilterBar filters={filters} onChange={updateFilters} onOpenSheet={draft.open} />
+      <FilterBar filters={filters} onChange={updateFilters} onOpenSheet={draft.openSheet} />
     </>
   );
 

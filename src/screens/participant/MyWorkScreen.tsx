@@ -12,7 +12,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { ApplicationCard } from '@/components/work/ApplicationCard';
+import { ApplicationRow } from '@/components/work/ApplicationRow';
 import { getSupportSubject } from '@/components/work/applicationText';
 import { SubmittedSheet } from '@/components/work/SubmittedSheet';
 import { WorkSkeleton } from '@/components/work/WorkSkeleton';
@@ -64,7 +64,7 @@ export function MyWorkScreen({
     const { application } = row;
     const params = { applicationId: application.id };
     return (
-      <ApplicationCard
+      <ApplicationRow
         application={application}
         progress={getProgress(application)}
         onOpen={() => openDestination({ screen: 'ApplicationDetail', params })}

@@ -19,10 +19,9 @@ import { useApplyFlow } from '@/hooks/projects/useApplyFlow';
 import { useProject } from '@/hooks/projects/useProject';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import type { RootScreenProps } from '@/navigation/routes';
+import { ProjectMenu } from '@/screens/participant/projectDetail/ProjectMenu';
 import { getRefusal } from '@/services/api/apiErrors';
 import { updateFilters } from '@/stores/useExploreStore';
-
-import { ProjectMenu } from './ProjectMenu';
 
 export function ProjectDetailScreen({ navigation, route }: RootScreenProps<'ProjectDetail'>): ReactElement {
   const { projectId } = route.params;

@@ -11,13 +11,14 @@ import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StackHeader } from '@/components/ui/StackHeader';
-import { useAnswerDraft, useHasStorageError, useSaveStatus } from '@/hooks/answers/useAnswerDraft';
+import { useAnswerDraft } from '@/hooks/answers/useAnswerDraft';
+import { useHasStorageError, useSaveStatus } from '@/hooks/answers/useSaveStatus';
 import { useSubmitApplication } from '@/hooks/answers/useSubmitApplication';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useApplication } from '@/hooks/work/useApplication';
 import type { RootScreenProps } from '@/navigation/routes';
-import { editAnswer, markSummarySeen } from '@/stores/answerDrafts';
+import { editAnswer, markSummarySeen } from '@/stores/answers/answerDrafts';
 import { playSuccessHaptic } from '@/utils/haptics';
 
 export function TaskRunnerScreen({ route, navigation }: RootScreenProps<'TaskRunner'>): ReactElement {
@@ -29,7 +30,7 @@ export function TaskRunnerScreen({ route, navigation }: RootScreenProps<'TaskRun
   const draft = useAnswerDraft(applicationId);
   const saveStatus = useSaveStatus(draft?.answers);
   const hasStorageError = useHasStorageError();
-  const { submit, isPending, wasAttempted, error } = useSubmitApplication();
+  const { submitDraft, isPending, wasAttempted, error } = useSubmitApplication();
 
   // Derived from the application, so that a Submit whose response was lost is confirmed too.
   const isSubmitConfirmed = wasAttempted && Boolean(query.data?.submittedAt);
@@ -80,7 +81,7 @@ export function TaskRunnerScreen({ route, navigation }: RootScreenProps<'TaskRun
           isOnline={isOnline}
           isPending={isPending}
           error={error}
-          onSubmit={() => submit(draft)}
+          onSubmit={() => submitDraft(draft)}
           onOpenProfile={() => openDestination({ screen: 'Profile' })}
         />
       }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { getApplication } from '@/services/api/generated/sdk.gen';
-import { editAnswer, receiveApplication } from '@/stores/answerDrafts';
+import { editAnswer, receiveApplication } from '@/stores/answers/answerDrafts';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { pressButton } from '../../../test/pressButton';

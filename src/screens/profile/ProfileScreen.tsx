@@ -28,7 +28,7 @@ import { useOpenDestination } from '@/hooks/navigation/useOpenDestination';
 import { useProfileEditor } from '@/hooks/profile/useProfileEditor';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import { zRole } from '@/services/api/generated/zod.gen';
-import { hasUnsyncedAnswers } from '@/stores/answerDrafts';
+import { hasUnsyncedAnswers } from '@/stores/answers/answerDrafts';
 import { usePreferencesStore } from '@/stores/usePreferencesStore';
 
 type OpenSheet = 'appearance' | 'signOut' | 'signOutWithUnsyncedAnswers';

@@ -13,8 +13,7 @@ import { StaleDataNotice } from '@/components/ui/StaleDataNotice';
 import { useQueuePosition } from '@/hooks/review/useQueuePosition';
 import { useSubmission } from '@/hooks/review/useSubmission';
 import type { RootScreenProps } from '@/navigation/routes';
-
-import { SubmissionFooter } from './review/SubmissionFooter';
+import { SubmissionFooter } from '@/screens/provider/submission/SubmissionFooter';
 
 export function SubmissionScreen({ route, navigation }: RootScreenProps<'Submission'>): ReactElement {
   const { applicationId, projectId } = route.params;

@@ -1,8 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
-import { hasUnsyncedAnswers } from '@/stores/answerDrafts';
-
 import { createSyncHarness } from '../../../test/createSyncHarness';
+import { hasUnsyncedAnswers } from './answerDrafts';
 import { downloadApplication } from './downloadApplication';
 import { useAnswerDraftStore } from './useAnswerDraftStore';
 

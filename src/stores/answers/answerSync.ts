@@ -3,8 +3,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { getRefusal } from '@/services/api/apiErrors';
 import { saveAnswers } from '@/services/api/generated/sdk.gen';
 import type { Answer, RefusalCode } from '@/services/api/generated/types.gen';
-import { recordSaveResults } from '@/stores/answerDrafts';
 
+import { recordSaveResults } from './answerDrafts';
 import { useAnswerDraftStore } from './useAnswerDraftStore';
 
 interface AnswerSyncOptions {

@@ -1,7 +1,8 @@
 import { getRefusal } from '@/services/api/apiErrors';
 import { getApplication } from '@/services/api/generated/sdk.gen';
 import type { Application } from '@/services/api/generated/types.gen';
-import { deleteAnswerDraft, receiveApplication } from '@/stores/answerDrafts';
+
+import { deleteAnswerDraft, receiveApplication } from './answerDrafts';
 
 /** Fetches an application and brings its draft on the phone up to date. */
 export async function downloadApplication(applicationId: string, signal?: AbortSignal): Promise<Application> {

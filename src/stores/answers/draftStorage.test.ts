@@ -1,9 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
-import { clearAnswerDrafts, hasUnsyncedAnswers } from '@/stores/answerDrafts';
-
 import { createSyncHarness } from '../../../test/createSyncHarness';
+import { clearAnswerDrafts, hasUnsyncedAnswers } from './answerDrafts';
 import { readDrafts } from './draftStorage';
 import { retryFailedWrites } from './storageWriter';
 import { useAnswerDraftStore } from './useAnswerDraftStore';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { OwnedProjectFooter } from '@/components/ownedProjects/OwnedProjectFooter';
 import { OwnedProjectHeading } from '@/components/ownedProjects/OwnedProjectHeading';
-import { ProjectOverview } from '@/components/ownedProjects/ProjectOverview';
+import { OwnedProjectOverview } from '@/components/ownedProjects/OwnedProjectOverview';
 import { ResultsStatus } from '@/components/results/ResultsStatus';
 import { TaskResultList } from '@/components/results/TaskResultList';
 import { IconButton } from '@/components/ui/IconButton';
@@ -86,7 +86,7 @@ export function OwnedProjectContent({ project, query }: OwnedProjectContentProps
       {isShowingResults ? (
         <ResultsStatus query={resultsQuery} />
       ) : (
-        <ProjectOverview project={project} onPreviewTasks={actions.previewTasks} />
+        <OwnedProjectOverview project={project} onPreviewTasks={actions.previewTasks} />
       )}
     </>
   );

@@ -5,12 +5,12 @@ import CircleX from 'lucide-react-native/icons/circle-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useTranslation } from 'react-i18next';
 
 import type { StatusBadgeProps } from '@/components/ui/StatusBadge';
+import { i18n } from '@/i18n/i18n';
 import type { ProjectSummary } from '@/services/api/generated/types.gen';
 
-const BADGE_STYLES = {
+const APPEARANCES = {
   eligible: { icon: CircleCheck, tone: 'success' },
   notEligible: { icon: CircleMinus, tone: 'muted' },
   own: { icon: Megaphone, tone: 'info' },
@@ -22,18 +22,17 @@ const BADGE_STYLES = {
   withdrawn: { icon: CircleMinus, tone: 'muted' },
 } as const;
 
-/** True when adding profile attributes is all that could stand between the viewer and Apply. */
+/** True when the viewer's only failing conditions are missing profile attributes. */
 export function shouldCompleteProfile(project: ProjectSummary): boolean {
   return project.needsProfile && !project.isOwn && project.applicationState === null;
 }
 
 /** The badge for the viewer's relation to a project: owner, applicant, eligible or not. */
-export function useViewerBadge(project: ProjectSummary): StatusBadgeProps {
-  const { t } = useTranslation('project');
+export function getViewerBadge(project: ProjectSummary): StatusBadgeProps {
   if (shouldCompleteProfile(project)) {
-    return { icon: CircleQuestionMark, tone: 'warning', label: t('badges.notEligible') };
+    return { icon: CircleQuestionMark, tone: 'warning', label: i18n.t('project:badges.notEligible') };
   }
   const eligibility = project.eligible ? 'eligible' : 'notEligible';
   const relation = project.isOwn ? 'own' : (project.applicationState ?? eligibility);
-  return { ...BADGE_STYLES[relation], label: t(`badges.${relation}`) };
+  return { ...APPEARANCES[relation], label: i18n.t(`project:badges.${relation}`) };
 }

@@ -18,12 +18,12 @@ import { ProjectStatusNotice } from './ProjectStatusNotice';
 import { ProjectTaskList } from './ProjectTaskList';
 import { SlotProgress } from './SlotProgress';
 
-interface ProjectOverviewProps {
+interface OwnedProjectOverviewProps {
   project: OwnedProject;
   onPreviewTasks: () => void;
 }
 
-export function ProjectOverview({ project, onPreviewTasks }: ProjectOverviewProps): ReactElement {
+export function OwnedProjectOverview({ project, onPreviewTasks }: OwnedProjectOverviewProps): ReactElement {
   const { t } = useTranslation(['provider', 'common']);
   const { conditions, tasks, rejectedCount } = project;
 

@@ -23,7 +23,7 @@ import { RejectionNotice } from './RejectionNotice';
 import { getRewardTone } from './getRewardTone';
 import { WorkProgressRow } from './WorkProgressRow';
 
-interface ApplicationCardProps {
+interface ApplicationRowProps {
   application: ApplicationSummary;
   progress: WorkProgress;
   onOpen: () => void;
@@ -36,17 +36,17 @@ const PAYOUT_BADGES = {
   failed: { icon: CircleAlert, tone: 'danger' },
 } as const;
 
-export function ApplicationCard({
+export function ApplicationRow({
   application,
   progress,
   onOpen,
   onContinue,
   onContactSupport,
-}: ApplicationCardProps): ReactElement {
+}: ApplicationRowProps): ReactElement {
   const { t } = useTranslation('work');
   const { state, project, payoutStatus, paidAt, rejectReason } = application;
 
-  // The card's buttons stay outside its pressable area, where a screen reader can reach them.
+  // The row's buttons stay outside its pressable area, where a screen reader can reach them.
   return (
     <Panel>
       <AppPressable onPress={onOpen} style={styles.pressable}>

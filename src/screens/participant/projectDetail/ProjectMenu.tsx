@@ -12,11 +12,11 @@ import { ActionMenuSheet, type MenuAction } from '@/components/ui/ActionMenuShee
 import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useToast } from '@/components/ui/useToast';
-import { useWithdrawApplication } from '@/hooks/applications/useWithdrawApplication';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useHideProvider } from '@/hooks/projects/useHideProvider';
 import { useReportProject } from '@/hooks/projects/useReportProject';
 import { useShareProject } from '@/hooks/projects/useShareProject';
+import { useWithdrawApplication } from '@/hooks/work/useWithdrawApplication';
 import type { ProjectDetail } from '@/services/api/generated/types.gen';
 
 interface ProjectMenuProps {

@@ -1,9 +1,9 @@
 import type { ApplicationState, ProjectDetail, ProjectSummary } from '@/services/api/generated/types.gen';
 
-/** Where the viewer stands with a project, which decides Project Detail's primary action. */
-export type ProjectStanding = 'own' | ApplicationState | 'full' | 'closed' | 'open';
+/** A project's status for the viewer, which decides Project Detail's primary action. */
+export type ViewerStatus = 'own' | ApplicationState | 'full' | 'closed' | 'open';
 
-export function getProjectStanding(project: ProjectSummary | ProjectDetail): ProjectStanding {
+export function getViewerStatus(project: ProjectSummary | ProjectDetail): ViewerStatus {
   if (project.isOwn) return 'own';
   if (project.applicationState !== null) return project.applicationState;
   if (project.slotsFilled >= project.slots) return 'full';

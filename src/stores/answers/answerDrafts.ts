@@ -1,4 +1,5 @@
 import type { AnswerInput, AnswerResult, Application, Task } from '@/services/api/generated/types.gen';
+import { selectUserId, useSessionStore } from '@/stores/useSessionStore';
 import type { RawAnswer } from '@/utils/answers/checkAnswer';
 import {
   applySaveResult,
@@ -7,6 +8,7 @@ import {
   mergeServerAnswer,
 } from '@/utils/answers/draftAnswer';
 
+import { type StoredApplication, useAnswerDraftStore } from './useAnswerDraftStore';
 import {
   readDrafts,
   removeAccountEntries,
@@ -14,9 +16,7 @@ import {
   writeAnswer,
   writeApplication,
   writeTasks,
-} from './answers/draftStorage';
-import { type StoredApplication, useAnswerDraftStore } from './answers/useAnswerDraftStore';
-import { selectUserId, useSessionStore } from './useSessionStore';
+} from './draftStorage';
 
 const { getState, setState, getInitialState } = useAnswerDraftStore;
 

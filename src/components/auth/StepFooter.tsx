@@ -5,14 +5,14 @@ import { Button } from '@/components/ui/Button';
 import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { getErrorMessage } from '@/services/api/apiErrors';
 
-interface SubmitFooterProps {
+interface StepFooterProps {
   label: string;
   mutation: { isPending: boolean; error: Error | null };
   onPress: () => void;
 }
 
 /** The main button of a sign-in or set-up step, with the state of the request that it sends. */
-export function SubmitFooter({ label, mutation, onPress }: SubmitFooterProps): ReactElement {
+export function StepFooter({ label, mutation, onPress }: StepFooterProps): ReactElement {
   const offlineReason = useOfflineReason();
 
   return (
