@@ -1,9 +1,10 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { FakeApi } from '../dev/fake-api/FakeApi';
 import { createTestDevice } from '../test/createTestDevice';
 import { renderApp } from '../test/renderApp';
+import { pressButton, typeInto } from '../test/screenActions';
 
 describe('session', () => {
   test('a 401 leads to Welcome with an explanation', async () => {
@@ -18,10 +19,10 @@ describe('session', () => {
   test('an offline cold start opens signed in, with the last known profile', async () => {
     const api = new FakeApi();
     const app = await renderApp({ api, user: api.addUser({ displayName: 'Maya Okafor' }) });
-    app.setOnline(false);
+    await app.setOnline(false);
 
     await app.restartApp();
-    app.openRoute({ screen: 'Profile' });
+    await app.openRoute({ screen: 'Profile' });
 
     expect(await screen.findByText('Maya Okafor')).toBeOnTheScreen();
   });
@@ -33,7 +34,7 @@ describe('session', () => {
     await screen.findByText('Maya Okafor');
     user.displayName = 'Maya Adeyemi';
 
-    app.setOnline(true);
+    await app.setOnline(true);
 
     expect(await screen.findByText('Maya Adeyemi')).toBeOnTheScreen();
   });
@@ -52,8 +53,8 @@ describe('session', () => {
 describe('deep links', () => {
   beforeEach(() => Linking.addEventListener.mockClear());
 
-  function receiveUrl(url) {
-    act(() => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
+  async function receiveUrl(url) {
+    await act(async () => Linking.addEventListener.mock.calls.forEach(([, listener]) => listener({ url })));
   }
 
   test('a link opens its screen on a cold start', async () => {
@@ -75,7 +76,7 @@ describe('deep links', () => {
     const api = new FakeApi();
     await renderApp({ api, user: api.addUser({ roles: ['participant', 'provider'] }) });
 
-    receiveUrl('tuppence://review');
+    await receiveUrl('tuppence://review');
 
     expect(await screen.findByRole('tab', { name: 'Review', selected: true })).toBeOnTheScreen();
   });
@@ -84,13 +85,13 @@ describe('deep links', () => {
     const api = new FakeApi();
     api.addUser({ email: 'maya@example.com' });
     const app = await renderApp({ api, route: { screen: 'EmailEntry' } });
-    receiveUrl('tuppence://earnings');
-    fireEvent.changeText(screen.getByLabelText('Email address'), 'maya@example.com');
-    await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+    await receiveUrl('tuppence://earnings');
+    await typeInto('Email address', 'maya@example.com');
+    await pressButton('Send code');
     await screen.findByText('Check your email');
     await app.restartApp();
 
-    fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
+    await typeInto('6-digit code', '123456');
 
     expect(await screen.findByRole('tab', { name: 'Earnings', selected: true })).toBeOnTheScreen();
   });

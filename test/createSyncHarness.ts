@@ -10,7 +10,7 @@ import { useSessionStore } from '@/stores/useSessionStore';
 
 import { FakeApi } from '../dev/fake-api/FakeApi';
 
-/** The answer store and its sync engine on the fake API, without screens. It needs Jest's fake timers. */
+/** The answer store and its sync engine on the fake API, without screens.  */
 export async function createSyncHarness(taskFields = [{}, {}]) {
   await AsyncStorage.clear();
   const api = new FakeApi();

@@ -1,31 +1,23 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../dev/fake-api/FakeApi';
-import { pressButton } from './pressButton';
 import { renderApp } from './renderApp';
+import { pressButton, typeInto } from './screenActions';
 
-export function typeInto(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+export async function showSection(name) {
+  await fireEventAsync.press(screen.getByRole('tab', { name }));
 }
 
-export function showSection(name) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-}
-
-export function fillDetails({ title = 'Caffeine and focus', reward = '2.00', slots = '10' } = {}) {
-  typeInto('Title', title);
-  typeInto('Reward (USD)', reward);
-  typeInto('Estimated minutes', '6');
-  typeInto('Slots', slots);
+export async function fillDetails({ title = 'Caffeine and focus', reward = '2.00', slots = '10' } = {}) {
+  await typeInto('Title', title);
+  await typeInto('Reward (USD)', reward);
+  await typeInto('Estimated minutes', '6');
+  await typeInto('Slots', slots);
 }
 
 export async function saveDraft() {
   await pressButton('Save');
   await screen.findByText('Draft saved.');
-}
-
-export async function waitForRoute(app, name) {
-  await waitFor(() => expect(app.getCurrentRoute().name).toBe(name));
 }
 
 /** Opens the editor on a new project, or on one that is stored with `projectFields`. */
@@ -44,7 +36,7 @@ export async function renderEditor(projectFields = undefined, { api = new FakeAp
     getSavedDraft: () => api.network.getRequests(project ? 'replaceDraft' : 'createProject').at(-1)?.body,
     async reopenAfterRestart() {
       await app.restartApp();
-      app.openRoute(route);
+      await app.openRoute(route);
     },
   };
 }

@@ -13,9 +13,9 @@ import { rehydrateStores, resetStores } from './mocks/zustand';
 const API_URL = 'http://api.tuppence.test';
 const TAB_SCREENS = ['Explore', 'MyWork', 'Earnings', 'Projects', 'Review', 'Profile'];
 
-function openRoute({ screen: name, params }) {
+async function openRoute({ screen: name, params }) {
   const [tabsRoute] = navigationRef.getRootState().routes;
-  act(() => {
+  await act(async () => {
     if (TAB_SCREENS.includes(name)) navigationRef.navigate(tabsRoute.name, { screen: name, params });
     else navigationRef.navigate(name, params);
   });
@@ -50,13 +50,13 @@ export async function renderApp({ api, user, role, route, isOnline = true, devic
   }
 
   await mountApp();
-  if (route) openRoute(route);
+  if (route) await openRoute(route);
 
   return {
     device,
     openRoute,
     getCurrentRoute: () => navigationRef.getCurrentRoute(),
-    setOnline: (nextIsOnline) => act(() => device.setOnline(nextIsOnline)),
+    setOnline: (nextIsOnline) => act(async () => device.setOnline(nextIsOnline)),
     async restartApp() {
       screen.unmount();
       await clearMemory();

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../dev/fake-api/FakeApi';
 import { renderApp } from './renderApp';
+import { typeInto } from './screenActions';
 
 /** Opens the Task Runner on a new application. `answers` are the server's, in task order. */
 export async function renderTaskRunner({ tasks = [{}], answers, conditions = [] } = {}) {
@@ -22,6 +23,6 @@ export async function renderTaskRunner({ tasks = [{}], answers, conditions = [] 
   return { api, app, user, project, application, route, getServerValues };
 }
 
-export function typeAnswer(text) {
-  fireEvent.changeText(screen.getByLabelText('Your answer'), text);
+export async function typeAnswer(text) {
+  await typeInto('Your answer', text);
 }

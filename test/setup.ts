@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { View } from 'react-native';
 
@@ -7,19 +7,14 @@ import '@/i18n/i18n';
 
 import { resetStores } from './mocks/zustand';
 
-// A query's garbage collection timer runs for days, and would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref?.(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref?.(),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// Time passes only while a test waits, so debounces, polls and toasts behave alike on any machine.
+jest.useFakeTimers();
 
 // React Query notifies components from a timer, outside the test's own act scope.
 notifyManager.setNotifyFunction((notify) => act(notify));
 
-// A screen test renders the whole app, and a screen's first render loads its modules.
-configure({ asyncUtilTimeout: 10_000 });
+// In fake time. It must exceed the longest polling interval that a test waits for.
+configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(async () => {
   // A dropdown opens only after it has measured its position.

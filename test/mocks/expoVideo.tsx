@@ -4,11 +4,7 @@ import { View } from 'react-native';
 function createPlayer() {
   const subscriptions = new Set();
   return {
-    status: 'loading',
-    playing: false,
     play: jest.fn(),
-    pause: jest.fn(),
-    replaceAsync: jest.fn(() => Promise.resolve()),
     addListener(eventName, listener) {
       const subscription = { eventName, listener, remove: () => subscriptions.delete(subscription) };
       subscriptions.add(subscription);

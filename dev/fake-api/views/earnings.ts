@@ -1,4 +1,7 @@
-import { format, isSameISOWeek, startOfISOWeek, subWeeks } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
+import { isSameISOWeek } from 'date-fns/isSameISOWeek';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { subWeeks } from 'date-fns/subWeeks';
 
 import type { Earnings, Payout, User } from '@/services/api/generated/types.gen';
 
@@ -22,7 +25,7 @@ export function toEarnings(database: FakeDatabase, user: User): Earnings {
     inReviewCents: sumBy(submissions, ({ projectId }) => getById(database.projects, projectId).rewardCents),
     payoutStatus: user.payoutStatus,
     weeks: weekStarts.map((weekStart) => ({
-      startDate: format(weekStart, 'yyyy-MM-dd'),
+      startDate: formatISO(weekStart, { representation: 'date' }),
       amountCents: sumPayouts(payouts.filter(({ createdAt }) => isSameISOWeek(createdAt, weekStart))),
     })),
   };

@@ -1,8 +1,9 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 const PUSH_TOKEN = 'ExponentPushToken[test-device]';
 
@@ -44,7 +45,7 @@ test('registers the token as soon as permission is granted', async () => {
   const setup = createSetup('undetermined');
   await renderApp({ ...setup, route: { screen: 'NotificationSettings' } });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Allow notifications' }));
+  await pressButton('Allow notifications');
 
   await waitFor(() => expect(getRegisteredTokens(setup.api)).toEqual([PUSH_TOKEN]));
 });
@@ -55,8 +56,8 @@ test('repeats a failed registration when the connection returns', async () => {
   const app = await renderApp(setup);
   await waitFor(() => expect(setup.api.network.getRequests('registerPushToken')).toHaveLength(1));
 
-  app.setOnline(false);
-  app.setOnline(true);
+  await app.setOnline(false);
+  await app.setOnline(true);
 
   await waitFor(() => expect(getRegisteredTokens(setup.api)).toEqual([PUSH_TOKEN]));
 });

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, typeInto } from '../../../test/screenActions';
 
 async function openRoleSetup() {
   const api = new FakeApi();
@@ -19,10 +20,10 @@ async function openRoleSetup() {
 
 async function submitRoles(roleNames, displayName) {
   for (const roleName of roleNames) {
-    await userEvent.press(screen.getByRole('checkbox', { name: new RegExp(`^${roleName}`) }));
+    await pressControl('checkbox', new RegExp(`^${roleName}`));
   }
-  fireEvent.changeText(screen.getByLabelText('Your name'), displayName);
-  await userEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await typeInto('Your name', displayName);
+  await pressButton('Continue');
 }
 
 test('asks for a role', async () => {
@@ -57,7 +58,7 @@ test('lets a participant skip the attributes', async () => {
   const { user } = await openRoleSetup();
   await submitRoles(['Participant', 'Provider'], 'Maya');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Skip for now' }));
+  await pressButton('Skip for now');
 
   expect(await screen.findByRole('tab', { name: 'Explore', selected: true })).toBeOnTheScreen();
   expect(user.roles).toEqual(['participant', 'provider']);
@@ -67,10 +68,10 @@ test('saves a participant’s attributes', async () => {
   const { user } = await openRoleSetup();
   await submitRoles(['Participant'], 'Maya');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Birth year, Add' }));
-  fireEvent.changeText(await screen.findByLabelText('Birth year'), '1994');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Finish' }));
+  await pressButton('Birth year, Add');
+  await typeInto('Birth year', '1994');
+  await pressButton('Save');
+  await pressButton('Finish');
 
   await screen.findByRole('tab', { name: 'Explore' });
   expect(user).toMatchObject({ roles: ['participant'], birthYear: 1994 });
@@ -89,7 +90,7 @@ test('keeps the form when saving fails', async () => {
 test('returns to Welcome for another account', async () => {
   await openRoleSetup();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Use another account' }));
+  await pressButton('Use another account');
 
   expect(await screen.findByRole('button', { name: 'Continue with email' })).toBeOnTheScreen();
 });

@@ -1,12 +1,13 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, typeInto } from '../../../test/screenActions';
 
 async function submitEmail(email) {
-  await userEvent.press(screen.getByRole('button', { name: 'Continue with email' }));
-  fireEvent.changeText(screen.getByLabelText('Email address'), email);
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Continue with email');
+  await typeInto('Email address', email);
+  await pressButton('Send code');
 }
 
 async function openCodeEntry(api) {
@@ -16,18 +17,13 @@ async function openCodeEntry(api) {
   return app;
 }
 
-function enterCode(text) {
-  fireEvent.changeText(screen.getByLabelText('6-digit code'), text);
+async function enterCode(text) {
+  await typeInto('6-digit code', text);
 }
 
 function advanceClock(milliseconds) {
-  const now = Date.now();
-  jest.spyOn(Date, 'now').mockReturnValue(now + milliseconds);
+  jest.setSystemTime(Date.now() + milliseconds);
 }
-
-afterEach(() => {
-  if (jest.isMockFunction(Date.now)) Date.now.mockRestore();
-});
 
 describe('email entry', () => {
   test('requests a code for the trimmed, lower-cased address', async () => {
@@ -69,7 +65,7 @@ describe('code entry', () => {
   test('leads a new account to Role Setup', async () => {
     await openCodeEntry(new FakeApi());
 
-    enterCode('123456');
+    await enterCode('123456');
 
     expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
   });
@@ -79,7 +75,7 @@ describe('code entry', () => {
     api.addProvider({ email: 'maya@example.com' });
     await openCodeEntry(api);
 
-    enterCode('123456');
+    await enterCode('123456');
 
     expect(await screen.findByRole('tab', { name: 'Projects', selected: true })).toBeOnTheScreen();
   });
@@ -87,7 +83,7 @@ describe('code entry', () => {
   test('clears a wrong code and says so', async () => {
     await openCodeEntry(new FakeApi());
 
-    enterCode('000000');
+    await enterCode('000000');
 
     expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
@@ -97,9 +93,9 @@ describe('code entry', () => {
     const api = new FakeApi();
     api.network.failNextRequest('signIn', 'timeout');
     await openCodeEntry(api);
-    enterCode('123456');
+    await enterCode('123456');
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await screen.findByText('What brings you here?')).toBeOnTheScreen();
   });
@@ -117,7 +113,7 @@ describe('code entry', () => {
     advanceClock(30_000);
     await app.restartApp();
 
-    await userEvent.press(screen.getByRole('button', { name: 'Send a new code' }));
+    await pressButton('Send a new code');
 
     expect(await screen.findByText('We sent a new code.')).toBeOnTheScreen();
     expect(api.network.getRequests('requestSignInCode')).toHaveLength(2);
@@ -128,7 +124,7 @@ describe('code entry', () => {
     api.network.failNextRequest('signIn', { code });
     await openCodeEntry(api);
 
-    enterCode('123456');
+    await enterCode('123456');
 
     expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeEnabled();
   });

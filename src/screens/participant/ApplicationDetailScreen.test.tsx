@@ -1,9 +1,9 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEventAsync, screen, within } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+import { pressButton } from '../../../test/screenActions';
 
 async function renderDetail({ tasks, payoutStatus = 'active', ...options }) {
   const api = new FakeApi();
@@ -39,11 +39,11 @@ test("shows the participant's own answers", async () => {
 
 test('shows an answer that is only on this phone', async () => {
   const { app, route } = await renderTaskRunner();
-  app.setOnline(false);
-  typeAnswer('By tram');
+  await app.setOnline(false);
+  await typeAnswer('By tram');
   await pressButton('Close');
 
-  app.openRoute({ ...route, screen: 'ApplicationDetail' });
+  await app.openRoute({ ...route, screen: 'ApplicationDetail' });
 
   expect(await screen.findByText('By tram')).toBeOnTheScreen();
 });
@@ -60,7 +60,7 @@ test('withdraws after a confirmation', async () => {
   await renderDetail({ answers: ['bus'] });
   await pressButton('Withdraw');
 
-  fireEvent.press(
+  await fireEventAsync.press(
     within(await screen.findByLabelText('Withdraw?')).getByRole('button', { name: 'Withdraw' }),
   );
 

@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { subWeeks } from 'date-fns';
+import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { subWeeks } from 'date-fns/subWeeks';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 const RETRY_BUTTON = { name: 'Retry the payout for How you get to work' };
 
@@ -53,7 +54,7 @@ describe('totals', () => {
     expect(screen.queryByText('$0.00')).toBeNull();
 
     api.network.clearFault('getEarnings');
-    await userEvent.press(screen.getByRole('button', { name: 'Try again' }));
+    await pressButton('Try again');
 
     expect(await screen.findByText('+$2.00')).toBeOnTheScreen();
   });
@@ -73,7 +74,7 @@ describe('payout account', () => {
     const { api, participant } = createParticipant('none');
     const { device } = await renderEarnings(api, participant);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Set up payouts' }));
+    await pressButton('Set up payouts');
 
     expect(await screen.findByText('Payout account pending')).toBeOnTheScreen();
     expect(device.openUrl).toHaveBeenCalledWith('https://payments.example/onboarding');
@@ -85,9 +86,9 @@ describe('payout account', () => {
     await renderEarnings(api, participant);
     await findPayout('$2.00, Pending');
 
-    act(() => focusManager.setFocused(false));
+    await act(async () => focusManager.setFocused(false));
     api.activatePayoutAccount(participant);
-    act(() => focusManager.setFocused(true));
+    await act(async () => focusManager.setFocused(true));
 
     expect(await findPayout('$2.00, Paid')).toBeOnTheScreen();
   });
@@ -97,7 +98,7 @@ describe('payout account', () => {
     const { device } = await renderEarnings(api, participant);
     device.openUrl.mockRejectedValue(new Error('No activity handles the intent.'));
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Set up payouts' }));
+    await pressButton('Set up payouts');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(
       'We couldn’t open your browser. Please try again.',
@@ -109,7 +110,7 @@ describe('payout account', () => {
     const app = await renderEarnings(api, participant);
     const button = await screen.findByRole('button', { name: 'Set up payouts' });
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(button).toBeDisabled();
     expect(screen.getByText('You’re offline. Connect to continue.')).toBeOnTheScreen();
@@ -121,7 +122,7 @@ describe('payouts', () => {
     const { api, participant } = createParticipant('active');
     const app = await renderEarnings(api, participant);
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Find a project' }));
+    await pressButton('Find a project');
 
     expect(app.getCurrentRoute().name).toBe('Explore');
   });
@@ -142,7 +143,7 @@ describe('payouts', () => {
     const { applicationId } = api.addPayout({ participant });
     const app = await renderEarnings(api, participant);
 
-    await userEvent.press(await findPayout('$2.00, Paid'));
+    await fireEventAsync.press(await findPayout('$2.00, Paid'));
 
     expect(app.getCurrentRoute()).toMatchObject({ name: 'ApplicationDetail', params: { applicationId } });
   });
@@ -198,7 +199,7 @@ describe('payouts', () => {
     const app = await renderEarnings(api, participant);
     await findPayout('$2.00, Failed');
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(screen.getByRole('button', RETRY_BUTTON)).toBeDisabled();
   });

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, typeInto, waitForTextRemoval } from '../../../test/screenActions';
 
 let api;
 
@@ -45,7 +45,7 @@ test('cached results show with their age', async () => {
   const app = await openExplore();
   await screen.findByText('Sleep habits');
 
-  app.setOnline(false);
+  await app.setOnline(false);
 
   expect(screen.getByText(/^Offline\. Showing projects from \d+:\d\d/)).toBeOnTheScreen();
 });
@@ -53,11 +53,11 @@ test('cached results show with their age', async () => {
 test('a new search looks through the cached projects', async () => {
   const app = await openExplore();
   await screen.findByText('Sleep habits');
-  app.setOnline(false);
+  await app.setOnline(false);
 
-  fireEvent.changeText(screen.getByLabelText('Search projects'), 'COFFEE');
+  await typeInto('Search projects', 'COFFEE');
 
-  await waitFor(() => expect(screen.queryByText('Sleep habits')).toBeNull());
+  await waitForTextRemoval('Sleep habits');
   expect(screen.getByText('Morning coffee')).toBeOnTheScreen();
 });
 

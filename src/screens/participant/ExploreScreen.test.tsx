@@ -1,8 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, typeInto, waitForTextRemoval } from '../../../test/screenActions';
 
 let api;
 
@@ -20,15 +20,7 @@ function addTwoProjects() {
 }
 
 async function typeSearch(text) {
-  fireEvent.changeText(await screen.findByLabelText('Search projects'), text);
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-function waitUntilGone(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  await typeInto('Search projects', text);
 }
 
 describe('a row', () => {
@@ -81,7 +73,7 @@ describe('search', () => {
 
     await typeSearch('coff');
 
-    await waitUntilGone('Sleep habits');
+    await waitForTextRemoval('Sleep habits');
     expect(screen.getByText('Morning coffee')).toBeOnTheScreen();
   });
 
@@ -103,7 +95,7 @@ describe('search', () => {
     await typeSearch('coff');
     await screen.findByLabelText('Searching');
     await typeSearch('sleep');
-    await waitUntilGone('Morning coffee');
+    await waitForTextRemoval('Morning coffee');
 
     await act(async () => releaseReply());
 
@@ -121,10 +113,10 @@ describe('search', () => {
   test('offers an earlier search when the field is focused and empty', async () => {
     await openExplore();
     await typeSearch('coffee');
-    fireEvent(screen.getByLabelText('Search projects'), 'submitEditing');
+    await fireEventAsync(screen.getByLabelText('Search projects'), 'submitEditing');
     await pressButton('Clear search');
 
-    fireEvent(screen.getByLabelText('Search projects'), 'focus');
+    await fireEventAsync(screen.getByLabelText('Search projects'), 'focus');
     await pressButton('coffee');
 
     expect(screen.getByLabelText('Search projects')).toHaveDisplayValue('coffee');
@@ -159,7 +151,7 @@ describe('filters', () => {
     await pressButton('Filters');
     await pressControl('radio', 'Other');
 
-    fireEvent.changeText(screen.getByLabelText('Minimum reward (USD)'), '$2.50');
+    await typeInto('Minimum reward (USD)', '$2.50');
     await pressButton('Show 1 project');
 
     expect(await screen.findByRole('button', { name: '$2.50+' })).toBeOnTheScreen();
@@ -170,7 +162,7 @@ describe('filters', () => {
     await pressButton('Filters');
     await pressControl('radio', 'Other');
 
-    fireEvent.changeText(screen.getByLabelText('Minimum reward (USD)'), '501');
+    await typeInto('Minimum reward (USD)', '501');
 
     expect(screen.getByText('No project pays more than $500.')).toBeOnTheScreen();
   });

@@ -4,8 +4,8 @@ import { openURL } from 'expo-linking';
 import { useAnswerDraftStore } from '@/stores/answers/useAnswerDraftStore';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 jest.mock('expo-linking', () => ({ ...jest.requireActual('expo-linking'), openURL: jest.fn() }));
 
@@ -118,7 +118,7 @@ test('stores work started on another phone, so that it opens offline', async () 
   const application = addApplication();
   const app = await renderMyWork();
   await waitForDownload(application);
-  app.setOnline(false);
+  await app.setOnline(false);
 
   await pressButton('Continue How you get to work');
 
@@ -129,10 +129,10 @@ test('drops the draft of an application that ended while the phone was offline',
   const application = addApplication();
   const app = await renderMyWork();
   await waitForDownload(application);
-  app.setOnline(false);
+  await app.setOnline(false);
   application.state = 'expired';
 
-  app.setOnline(true);
+  await app.setOnline(true);
 
   await waitFor(() => expect(useAnswerDraftStore.getState().applications).toEqual({}));
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, typeInto, waitForRoute } from '../../../test/screenActions';
 
 const LIVES_IN_US = { field: 'country', operator: 'in', value: ['US'] };
 const IS_FEMALE = { field: 'gender', operator: 'in', value: ['female'] };
@@ -19,14 +19,6 @@ async function openProject(project, user = api.addUser()) {
   const app = await renderApp({ api, user, route });
   await screen.findByText('Who can take part');
   return app;
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-function waitForScreen(app, screenName) {
-  return waitFor(() => expect(app.getCurrentRoute().name).toBe(screenName));
 }
 
 describe('content', () => {
@@ -82,7 +74,7 @@ describe('the primary action', () => {
 
     await pressButton(label);
 
-    await waitForScreen(app, expectedScreen);
+    await waitForRoute(app, expectedScreen);
   });
 
   test('of the viewer’s own project opens the provider’s page', async () => {
@@ -91,7 +83,7 @@ describe('the primary action', () => {
 
     await pressButton('Manage project');
 
-    await waitForScreen(app, 'OwnedProject');
+    await waitForRoute(app, 'OwnedProject');
   });
 
   test('of a closed project says that it is closed', async () => {
@@ -103,7 +95,7 @@ describe('the primary action', () => {
   test('is disabled offline', async () => {
     const app = await openProject(api.addProject());
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Apply' })).toBeDisabled();
   });
@@ -115,7 +107,7 @@ describe('Apply', () => {
 
     await pressButton('Apply');
 
-    await waitForScreen(app, 'TaskRunner');
+    await waitForRoute(app, 'TaskRunner');
   });
 
   test('says that a project filled while it was on screen', async () => {
@@ -161,12 +153,12 @@ describe('Apply', () => {
     await pressButton('Apply');
     await pressButton('Complete your profile');
 
-    fireEvent.changeText(await screen.findByLabelText('Birth year'), '1990');
+    await typeInto('Birth year', '1990');
     await pressButton('Save');
     await pressControl('radio', 'Female');
     await pressButton('Save');
 
-    await waitForScreen(app, 'TaskRunner');
+    await waitForRoute(app, 'TaskRunner');
   });
 
   test('is not sent when an attribute is added from the conditions', async () => {
@@ -223,7 +215,7 @@ describe('the menu', () => {
     await pressButton('Project options');
     await pressButton('Report project');
     await pressControl('radio', 'Scam or spam');
-    fireEvent.changeText(screen.getByLabelText('Details (optional)'), 'It asks for a card number.');
+    await typeInto('Details (optional)', 'It asks for a card number.');
 
     await pressButton('Send report');
 

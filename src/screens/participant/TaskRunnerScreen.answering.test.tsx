@@ -1,9 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import * as taskDescriptions from '@/utils/answers/describeTask';
 
-import { pressButton } from '../../../test/pressButton';
 import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+import { pressButton, pressControl } from '../../../test/screenActions';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -11,7 +11,7 @@ describe('controls', () => {
   test('saves the chosen option', async () => {
     const { getServerValues } = await renderTaskRunner({ tasks: [{ type: 'singleChoice' }] });
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Train' }));
+    await pressControl('radio', 'Train');
 
     await waitFor(() => expect(getServerValues()).toEqual(['Train']));
   });
@@ -19,8 +19,8 @@ describe('controls', () => {
   test('saves ticked options in the order of the task', async () => {
     const { getServerValues } = await renderTaskRunner({ tasks: [{ type: 'multiChoice' }] });
 
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Bike' }));
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Bus' }));
+    await pressControl('checkbox', 'Bike');
+    await pressControl('checkbox', 'Bus');
 
     await waitFor(() => expect(getServerValues()).toEqual([['Bus', 'Bike']]));
   });
@@ -28,7 +28,7 @@ describe('controls', () => {
   test('disables the other options at the selection limit', async () => {
     await renderTaskRunner({ tasks: [{ type: 'multiChoice', max: 1 }] });
 
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Bus' }));
+    await pressControl('checkbox', 'Bus');
 
     expect(screen.getByRole('checkbox', { name: 'Bike' })).toBeDisabled();
   });
@@ -36,14 +36,14 @@ describe('controls', () => {
   test('saves a rating', async () => {
     const { getServerValues } = await renderTaskRunner({ tasks: [{ type: 'rating' }] });
 
-    fireEvent.press(screen.getByRole('radio', { name: '4 of 5' }));
+    await pressControl('radio', '4 of 5');
 
     await waitFor(() => expect(getServerValues()).toEqual([4]));
   });
 
   test('clears an optional rating', async () => {
     await renderTaskRunner({ tasks: [{ type: 'rating', required: false }] });
-    fireEvent.press(screen.getByRole('radio', { name: '4 of 5' }));
+    await pressControl('radio', '4 of 5');
 
     await pressButton('Clear answer');
 
@@ -52,7 +52,7 @@ describe('controls', () => {
 
   test('enters a negative number with the sign button', async () => {
     const { getServerValues } = await renderTaskRunner({ tasks: [{ type: 'number', min: -10 }] });
-    typeAnswer('5');
+    await typeAnswer('5');
 
     await pressButton('Switch between positive and negative');
 
@@ -68,7 +68,7 @@ describe('controls', () => {
   test('counts an emoji as one character', async () => {
     await renderTaskRunner({ tasks: [{ type: 'longText' }] });
 
-    typeAnswer('👍👍');
+    await typeAnswer('👍👍');
 
     expect(screen.getByText('2 / 4,000')).toBeOnTheScreen();
   });
@@ -78,14 +78,14 @@ describe('validation', () => {
   test('shows an error for an unreadable number', async () => {
     await renderTaskRunner({ tasks: [{ type: 'number' }] });
 
-    typeAnswer('1,2.3');
+    await typeAnswer('1,2.3');
 
     expect(await screen.findByText('Enter a number, like 12 or 7.5.')).toBeOnTheScreen();
   });
 
   test('stays on a task whose answer is too short', async () => {
     await renderTaskRunner({ tasks: [{ min: 10 }, {}] });
-    typeAnswer('bus');
+    await typeAnswer('bus');
 
     await pressButton('Next');
 
@@ -94,7 +94,7 @@ describe('validation', () => {
 
   test('moves on once the error has been shown', async () => {
     await renderTaskRunner({ tasks: [{ min: 10 }, {}] });
-    typeAnswer('bus');
+    await typeAnswer('bus');
     await pressButton('Next');
 
     await pressButton('Fix later');
@@ -114,7 +114,7 @@ describe('paging', () => {
 
   test('shows the answer again after Back', async () => {
     await renderTaskRunner({ tasks: [{}, {}] });
-    typeAnswer('bus');
+    await typeAnswer('bus');
     await pressButton('Next');
 
     await pressButton('Back');
@@ -126,9 +126,9 @@ describe('paging', () => {
     const describeTask = jest.spyOn(taskDescriptions, 'describeTask');
     await renderTaskRunner({ tasks: Array(100).fill({}) });
 
-    typeAnswer('bus');
+    await typeAnswer('bus');
     await pressButton('Next');
-    typeAnswer('train');
+    await typeAnswer('train');
 
     const renderedPrompts = new Set(describeTask.mock.calls.map(([task]) => task.prompt));
     expect([...renderedPrompts]).toEqual(['Question 1', 'Question 2']);

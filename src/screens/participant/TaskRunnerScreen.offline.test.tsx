@@ -4,24 +4,24 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { startSession } from '@/stores/sessionLifecycle';
 import { useSessionStore } from '@/stores/useSessionStore';
 
-import { pressButton } from '../../../test/pressButton';
 import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+import { pressButton } from '../../../test/screenActions';
 
 describe('save status', () => {
   test('shows "Saving" while a request is pending', async () => {
     const { api } = await renderTaskRunner();
     api.network.holdNextRequest('saveAnswers');
 
-    typeAnswer('bus');
+    await typeAnswer('bus');
 
     expect(screen.getByText('Saving')).toBeOnTheScreen();
   });
 
   test('shows "On phone" while offline', async () => {
     const { app } = await renderTaskRunner();
-    app.setOnline(false);
+    await app.setOnline(false);
 
-    typeAnswer('bus');
+    await typeAnswer('bus');
 
     expect(screen.getByText('On phone')).toBeOnTheScreen();
   });
@@ -30,7 +30,7 @@ describe('save status', () => {
     const { api } = await renderTaskRunner();
     api.network.failRequests('saveAnswers', 'timeout');
 
-    typeAnswer('bus');
+    await typeAnswer('bus');
 
     expect(await screen.findByText('On phone')).toBeOnTheScreen();
   });
@@ -38,14 +38,14 @@ describe('save status', () => {
   test('warns when an answer is stored nowhere', async () => {
     const { app } = await renderTaskRunner();
     const storeItem = AsyncStorage.setItem.getMockImplementation();
-    app.setOnline(false);
+    await app.setOnline(false);
     AsyncStorage.setItem.mockImplementation((key, text) =>
       key.startsWith('tuppence.drafts')
         ? Promise.reject(new Error('database or disk is full'))
         : storeItem(key, text),
     );
 
-    typeAnswer('bus');
+    await typeAnswer('bus');
     const status = await screen
       .findByText('Not saved')
       .finally(() => AsyncStorage.setItem.mockImplementation(storeItem));
@@ -57,19 +57,19 @@ describe('save status', () => {
 describe('restarts', () => {
   test('syncs an answer typed offline before the app was killed', async () => {
     const { app, getServerValues } = await renderTaskRunner();
-    app.setOnline(false);
-    typeAnswer('bus');
+    await app.setOnline(false);
+    await typeAnswer('bus');
 
     await app.restartApp();
-    app.setOnline(true);
+    await app.setOnline(true);
 
     await waitFor(() => expect(getServerValues()).toEqual(['bus']));
   });
 
   test('opens My Work on a cold start offline, and resumes at the first unanswered task', async () => {
     const { app } = await renderTaskRunner({ tasks: [{}, {}, {}] });
-    app.setOnline(false);
-    typeAnswer('bus');
+    await app.setOnline(false);
+    await typeAnswer('bus');
 
     await app.restartApp();
     await pressButton('Continue How you get to work');
@@ -88,7 +88,7 @@ describe('a second phone', () => {
   test('restores an input that a newer answer replaced', async () => {
     const { project, application, getServerValues } = await renderTaskRunner();
     application.answers = [{ taskId: project.tasks[0].id, value: 'train', revision: Date.now() + 3_600_000 }];
-    typeAnswer('bus');
+    await typeAnswer('bus');
 
     await pressButton('Use that answer');
 
@@ -99,12 +99,12 @@ describe('a second phone', () => {
 describe('an expired token', () => {
   async function queueAnswersAndExpireToken() {
     const runner = await renderTaskRunner({ tasks: [{}, {}] });
-    runner.app.setOnline(false);
-    typeAnswer('bus');
+    await runner.app.setOnline(false);
+    await typeAnswer('bus');
     await pressButton('Next');
-    typeAnswer('train');
+    await typeAnswer('train');
     runner.api.database.userIdByToken.clear();
-    runner.app.setOnline(true);
+    await runner.app.setOnline(true);
     await waitFor(() => expect(useSessionStore.getState().token).toBeNull());
     return runner;
   }
@@ -125,7 +125,7 @@ describe('an expired token', () => {
     const runner = await queueAnswersAndExpireToken();
 
     await signIn(runner, runner.api.addUser());
-    runner.app.openRoute({ screen: 'MyWork' });
+    await runner.app.openRoute({ screen: 'MyWork' });
 
     expect(await screen.findByText('No work yet')).toBeOnTheScreen();
   });
@@ -133,7 +133,7 @@ describe('an expired token', () => {
   test("keeps the queued answers through another account's session", async () => {
     const runner = await queueAnswersAndExpireToken();
     await signIn(runner, runner.api.addUser());
-    runner.app.openRoute(runner.route);
+    await runner.app.openRoute(runner.route);
     await screen.findByText("We couldn't find that.");
 
     await signIn(runner, runner.user);

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { pressButton } from '../../../test/pressButton';
 import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
+import { pressButton, pressControl } from '../../../test/screenActions';
 
 /** Opens the summary of a one-task application that is ready to submit. */
 function renderSummary(options) {
@@ -33,7 +33,7 @@ describe('summary', () => {
     await pressButton('Next');
     await pressButton('Review answers');
     await pressButton('Go to task 1');
-    typeAnswer('train');
+    await typeAnswer('train');
 
     await pressButton('Review answers');
 
@@ -43,7 +43,7 @@ describe('summary', () => {
   test('says why Submit is disabled offline', async () => {
     const { app } = await renderSummary();
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
     expect(screen.getByText('You’re offline. Connect to submit.')).toBeOnTheScreen();
@@ -51,12 +51,12 @@ describe('summary', () => {
 
   test('leaves finished work as "Ready to submit" in My Work', async () => {
     const { app } = await renderTaskRunner();
-    app.setOnline(false);
-    typeAnswer('bus');
+    await app.setOnline(false);
+    await typeAnswer('bus');
     await pressButton('Review answers');
 
     await pressButton('Close');
-    app.openRoute({ screen: 'MyWork' });
+    await app.openRoute({ screen: 'MyWork' });
 
     expect(await screen.findByText('Ready to submit')).toBeOnTheScreen();
   });
@@ -84,7 +84,7 @@ describe('Submit', () => {
   test('carries an answer that has not synced', async () => {
     const { api, getServerValues } = await renderTaskRunner();
     api.network.failRequests('saveAnswers', 'timeout');
-    typeAnswer('bus');
+    await typeAnswer('bus');
     await pressButton('Review answers');
 
     await pressButton('Submit');
@@ -94,8 +94,8 @@ describe('Submit', () => {
 
   test('stores no answer for an optional choice that was ticked and unticked', async () => {
     const { application } = await renderTaskRunner({ tasks: [{ type: 'multiChoice', required: false }] });
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Bus' }));
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Bus' }));
+    await pressControl('checkbox', 'Bus');
+    await pressControl('checkbox', 'Bus');
     await pressButton('Review answers');
 
     await pressButton('Submit');

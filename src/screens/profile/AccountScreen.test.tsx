@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, waitForRoute } from '../../../test/screenActions';
 
 function openAccount(api, user) {
   return renderApp({ api, user, route: { screen: 'Account' } });
@@ -61,7 +61,9 @@ describe('deletion', () => {
     await openAccount(api, api.addUser());
 
     await pressButton(/^Delete account/);
-    fireEvent.press(await screen.findByRole('button', { name: 'Delete my account', disabled: false }));
+    await fireEventAsync.press(
+      await screen.findByRole('button', { name: 'Delete my account', disabled: false }),
+    );
 
     expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
     expect(api.network.getRequests('deleteAccount')).toHaveLength(1);
@@ -78,7 +80,7 @@ describe('deletion', () => {
 
     await pressButton('Set up payouts first');
 
-    await waitFor(() => expect(app.getCurrentRoute().name).toBe('Earnings'));
+    await waitForRoute(app, 'Earnings');
   });
 
   test('says that an active payout account is still paid', async () => {

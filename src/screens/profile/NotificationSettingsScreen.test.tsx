@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, waitForTextRemoval } from '../../../test/screenActions';
 
 async function renderSettings({ permission = 'granted', pushEnabled = true } = {}) {
   const api = new FakeApi();
@@ -24,7 +25,7 @@ test.each([
 ])('saves "%s" as %s', async (label, field) => {
   const { user } = await renderSettings();
 
-  await userEvent.press(await findSwitch(label));
+  await pressControl('switch', label);
 
   expect(await findSwitch(label)).not.toBeChecked();
   expect(user[field]).toBe(false);
@@ -34,7 +35,7 @@ test('restores the switch and says why when saving fails', async () => {
   const { api } = await renderSettings();
   api.network.failNextRequest('updateProfile', 'timeout');
 
-  await userEvent.press(await findSwitch('Push notifications'));
+  await pressControl('switch', 'Push notifications');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/^This is taking too long/);
   expect(await findSwitch('Push notifications')).toBeChecked();
@@ -43,7 +44,7 @@ test('restores the switch and says why when saving fails', async () => {
 test('asks for permission when push is turned on', async () => {
   const { push } = await renderSettings({ permission: 'undetermined', pushEnabled: false });
 
-  await userEvent.press(await findSwitch('Push notifications'));
+  await pressControl('switch', 'Push notifications');
 
   expect(push.requestPermission).toHaveBeenCalledTimes(1);
 });
@@ -51,7 +52,7 @@ test('asks for permission when push is turned on', async () => {
 test("links to the system's settings when permission is denied", async () => {
   const { push } = await renderSettings({ permission: 'denied' });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Open system settings' }));
+  await pressButton('Open system settings');
 
   expect(push.openSystemSettings).toHaveBeenCalledTimes(1);
 });
@@ -60,17 +61,17 @@ test("removes the warning after permission is granted in the system's settings",
   const { push } = await renderSettings({ permission: 'denied' });
   await screen.findByText('Blocked on this phone');
 
-  act(() => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(false));
   push.getPermission.mockResolvedValue('granted');
-  act(() => focusManager.setFocused(true));
+  await act(async () => focusManager.setFocused(true));
 
-  await waitFor(() => expect(screen.queryByText('Blocked on this phone')).not.toBeOnTheScreen());
+  await waitForTextRemoval('Blocked on this phone');
 });
 
 test('disables the switches offline', async () => {
   const { app } = await renderSettings();
 
-  app.setOnline(false);
+  await app.setOnline(false);
 
   expect(await findSwitch('Push notifications')).toBeDisabled();
   expect(await findSwitch('Email for each new submission')).toBeDisabled();

@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { getApplication } from '@/services/api/generated/sdk.gen';
 import { editAnswer, receiveApplication } from '@/stores/answers/answerDrafts';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, typeInto } from '../../../test/screenActions';
 
 async function openProfile(userFields) {
   const api = new FakeApi();
@@ -26,8 +26,8 @@ describe('attributes', () => {
     const { user } = await openProfile({ country: 'US' });
 
     await pressButton('Country, United States');
-    fireEvent.changeText(await screen.findByLabelText('Search countries'), 'fran');
-    await userEvent.press(await screen.findByRole('radio', { name: 'France' }));
+    await typeInto('Search countries', 'fran');
+    await pressControl('radio', 'France');
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Country, France' })).toBeOnTheScreen();
@@ -38,8 +38,8 @@ describe('attributes', () => {
     await openProfile({ languages: ['en'] });
 
     await pressButton('Languages, English');
-    fireEvent.changeText(await screen.findByLabelText('Search languages'), 'spanish');
-    await userEvent.press(await screen.findByRole('checkbox', { name: 'Spanish' }));
+    await typeInto('Search languages', 'spanish');
+    await pressControl('checkbox', 'Spanish');
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: 'Languages, English, Spanish' })).toBeOnTheScreen();
@@ -67,7 +67,7 @@ describe('attributes', () => {
     api.network.failNextRequest('updateProfile', 'unreachable');
 
     await pressButton('Birth year, 1994');
-    fireEvent.changeText(await screen.findByLabelText('Birth year'), '1990');
+    await typeInto('Birth year', '1990');
     await pressButton('Save');
 
     expect(await screen.findByText(/We can’t reach Tuppence/)).toBeOnTheScreen();
@@ -76,7 +76,7 @@ describe('attributes', () => {
 
   test('disables Save while offline', async () => {
     const { app } = await openProfile({ birthYear: 1994 });
-    app.setOnline(false);
+    await app.setOnline(false);
 
     await pressButton('Birth year, 1994');
 
@@ -88,7 +88,7 @@ test('saves a new name', async () => {
   await openProfile();
 
   await pressButton('Edit name');
-  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Maya Adeyemi');
+  await typeInto('Your name', 'Maya Adeyemi');
   await pressButton('Save');
 
   expect(await screen.findByText('Maya Adeyemi')).toBeOnTheScreen();
@@ -97,7 +97,7 @@ test('saves a new name', async () => {
 test('keeps the chosen appearance after a restart', async () => {
   const { app } = await openProfile();
   await pressButton(/Appearance/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+  await pressControl('radio', 'Dark');
   app.device.setColorScheme.mockClear();
 
   await app.restartApp();
@@ -109,7 +109,7 @@ describe('role switch', () => {
   test('shows the other role’s tabs and stays on Profile', async () => {
     const { app } = await openProfile({ roles: ['participant', 'provider'] });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Provider' }));
+    await pressControl('radio', 'Provider');
 
     expect(await screen.findByRole('tab', { name: 'Projects' })).toBeOnTheScreen();
     expect(app.getCurrentRoute().name).toBe('Profile');
@@ -118,14 +118,14 @@ describe('role switch', () => {
   test('adds a role that the account lacks', async () => {
     const { user } = await openProfile({ roles: ['participant'] });
 
-    await userEvent.press(screen.getByRole('radio', { name: 'Provider' }));
+    await pressControl('radio', 'Provider');
 
     await waitFor(() => expect(user.roles).toEqual(['participant', 'provider']));
   });
 
   test('is remembered after a restart', async () => {
     const { app } = await openProfile({ roles: ['participant', 'provider'] });
-    await userEvent.press(screen.getByRole('radio', { name: 'Provider' }));
+    await pressControl('radio', 'Provider');
 
     await app.restartApp();
 
@@ -137,7 +137,7 @@ describe('sign-out', () => {
   async function signOut(confirmLabel) {
     await pressButton('Sign out');
     await screen.findByRole('button', { name: 'Stay signed in' });
-    await userEvent.press(screen.getAllByRole('button', { name: confirmLabel }).at(-1));
+    await fireEventAsync.press(screen.getAllByRole('button', { name: confirmLabel }).at(-1));
     await screen.findByRole('button', { name: 'Continue with email' });
   }
 
@@ -171,7 +171,7 @@ describe('sign-out', () => {
 
   test('unregisters from push while offline', async () => {
     const { app } = await openProfile();
-    app.setOnline(false);
+    await app.setOnline(false);
 
     await signOut('Sign out');
 

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -18,7 +18,7 @@ async function renderResults(task, values) {
   for (const value of values) api.addApplication({ project, state: 'approved', answers: [value] });
   const route = { screen: 'OwnedProject', params: { projectId: project.id } };
   const app = await renderApp({ api, user: provider, role: 'provider', route });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Results' }));
+  await pressControl('tab', 'Results');
   return app;
 }
 

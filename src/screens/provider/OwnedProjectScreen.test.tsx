@@ -1,8 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -127,7 +127,7 @@ describe('closing', () => {
     const app = await renderProject(addProjectWithApprovals(4));
     await pressButton('More actions');
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(await screen.findByRole('button', { name: /Close project/ })).toBeDisabled();
   });

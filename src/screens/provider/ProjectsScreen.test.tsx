@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, waitForTextRemoval } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -48,10 +48,10 @@ test('filters by state', async () => {
   await renderProjects();
   await screen.findByText('Sleep habits');
 
-  fireEvent.press(screen.getByRole('radio', { name: 'Drafts' }));
+  await pressControl('radio', 'Drafts');
 
   expect(await screen.findByText('Caffeine and focus')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByText('Sleep habits')).toBeNull());
+  await waitForTextRemoval('Sleep habits');
 });
 
 test('opens a draft in the editor from Keep editing', async () => {

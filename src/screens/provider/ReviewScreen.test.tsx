@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, waitForTextRemoval } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -26,8 +26,7 @@ function getPastTimestamp({ days = 0, minutes = 0 }) {
 
 async function selectSubmissions(participantCodes) {
   await pressButton('Select');
-  for (const code of participantCodes)
-    fireEvent.press(screen.getByRole('checkbox', { name: new RegExp(code) }));
+  for (const code of participantCodes) await pressControl('checkbox', new RegExp(code));
 }
 
 describe('queue', () => {
@@ -89,7 +88,7 @@ describe('queue', () => {
     await renderQueue();
 
     await pressButton(/Filter by project/);
-    fireEvent.press(await screen.findByRole('radio', { name: /Coffee choices/ }));
+    await pressControl('radio', /Coffee choices/);
 
     expect(await screen.findByText('Participant BBBBBB')).toBeOnTheScreen();
     expect(screen.queryByText('Participant AAAAAA')).toBeNull();
@@ -151,7 +150,7 @@ describe('bulk approval', () => {
 
     await pressButton('Approve');
 
-    await waitFor(() => expect(screen.queryByText('Participant AAAAAA')).toBeNull());
+    await waitForTextRemoval('Participant AAAAAA');
     expect(lateSubmission.state).toBe('submitted');
   });
 
@@ -172,7 +171,7 @@ describe('bulk approval', () => {
     const app = await renderQueue();
     await selectSubmissions(['AAAAAA']);
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Approve 1 and pay $2.00' })).toBeDisabled();
   });

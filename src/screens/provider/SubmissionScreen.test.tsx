@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, typeInto, waitForRoute } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -38,7 +38,7 @@ async function approveSubmission() {
 
 async function rejectSubmission(reason) {
   await pressButton('Reject');
-  fireEvent.changeText(await screen.findByLabelText('Reason'), reason);
+  await typeInto('Reason', reason);
   await pressButton('Reject submission');
 }
 
@@ -120,7 +120,7 @@ describe('approval', () => {
 
     await approveSubmission();
 
-    await waitFor(() => expect(app.getCurrentRoute().name).toBe('Projects'));
+    await waitForRoute(app, 'Projects');
   });
 
   test('says when another phone already rejected it', async () => {
@@ -137,7 +137,7 @@ describe('approval', () => {
     const [submission] = addSubmissions(['AAAAAA']);
     const app = await renderSubmission(submission);
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Approve and pay $2.00' })).toBeDisabled();
     expect(screen.getByText('You’re offline. Connect to continue.')).toBeOnTheScreen();
@@ -170,9 +170,9 @@ describe('rejection', () => {
 
   test('adds a common reason to what was typed', async () => {
     await pressButton('Reject');
-    fireEvent.changeText(await screen.findByLabelText('Reason'), 'See task 2.');
+    await typeInto('Reason', 'See task 2.');
 
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Inconsistent' }));
+    await pressControl('checkbox', 'Inconsistent');
 
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue(
       'See task 2. Some of the answers contradict each other.',

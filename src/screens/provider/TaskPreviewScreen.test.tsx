@@ -2,16 +2,16 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
-import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
 import { typeAnswer } from '../../../test/renderTaskRunner';
+import { pressButton } from '../../../test/screenActions';
 
 async function answerPreview(text) {
   const api = new FakeApi();
   const { tasks } = api.addProject();
   await renderApp({ api, user: api.addProvider(), route: { screen: 'TaskPreview', params: { tasks } } });
   await screen.findByText('Task 1 of 1');
-  typeAnswer(text);
+  await typeAnswer(text);
   await pressButton('Review answers');
 }
 

@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { useVideoPlayer } from 'expo-video';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => true) }));
 
@@ -15,15 +16,15 @@ function getPlayer() {
   return useVideoPlayer.mock.results.at(-1).value;
 }
 
-function emitStatus(status) {
-  act(() => getPlayer().emit('statusChange', { status }));
+async function emitStatus(status) {
+  await act(async () => getPlayer().emit('statusChange', { status }));
 }
 
 describe('video', () => {
   test('plays once it has loaded', async () => {
     await openHelp();
 
-    emitStatus('readyToPlay');
+    await emitStatus('readyToPlay');
 
     expect(getPlayer().play).toHaveBeenCalledTimes(1);
   });
@@ -31,27 +32,27 @@ describe('video', () => {
   test('shows the retry message after a load failure', async () => {
     await openHelp();
 
-    emitStatus('error');
+    await emitStatus('error');
 
     expect(screen.getByText('The video didn’t load')).toBeOnTheScreen();
   });
 
   test('shows the retry message when it runs out of data offline', async () => {
     const app = await openHelp();
-    emitStatus('readyToPlay');
-    app.setOnline(false);
+    await emitStatus('readyToPlay');
+    await app.setOnline(false);
 
-    emitStatus('loading');
+    await emitStatus('loading');
 
     expect(await screen.findByText('The video didn’t load')).toBeOnTheScreen();
   });
 
   test('plays after Retry', async () => {
     await openHelp();
-    emitStatus('error');
+    await emitStatus('error');
 
-    await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
-    emitStatus('readyToPlay');
+    await pressButton('Retry');
+    await emitStatus('readyToPlay');
 
     expect(getPlayer().play).toHaveBeenCalledTimes(1);
     expect(screen.queryByText('The video didn’t load')).toBeNull();
@@ -69,7 +70,7 @@ test('opens on the provider’s questions for a provider', async () => {
 test('expands an answer', async () => {
   await openHelp();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Does it cost anything?' }));
+  await pressButton('Does it cost anything?');
 
   expect(screen.getByText(/You keep the whole reward/)).toBeOnTheScreen();
 });
@@ -77,7 +78,7 @@ test('expands an answer', async () => {
 test('opens a message to support', async () => {
   await openHelp();
 
-  await userEvent.press(await screen.findByText('support@tuppence.example'));
+  await fireEventAsync.press(await screen.findByText('support@tuppence.example'));
 
   expect(openURL).toHaveBeenCalledWith('mailto:support@tuppence.example?subject=Help%20with%20Tuppence');
 });
@@ -86,7 +87,7 @@ test('gives the support address when the phone has no mail app', async () => {
   openURL.mockRejectedValueOnce(new Error('No handler for mailto'));
   await openHelp();
 
-  await userEvent.press(await screen.findByText('support@tuppence.example'));
+  await fireEventAsync.press(await screen.findByText('support@tuppence.example'));
 
   expect(await screen.findByText('No mail app found. Write to support@tuppence.example.')).toBeOnTheScreen();
 });

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
+import { pressButton } from '../../../test/screenActions';
 
 function createAccount() {
   const api = new FakeApi();
@@ -13,7 +14,7 @@ function renderNotifications(api, user, role = 'participant') {
 }
 
 async function pressUnreadNotification() {
-  await userEvent.press(await screen.findByRole('button', { name: /^Unread:/ }));
+  await pressButton(/^Unread:/);
 }
 
 test('opens from the bell, which counts the unread notifications', async () => {
@@ -22,7 +23,7 @@ test('opens from the bell, which counts the unread notifications', async () => {
   api.addNotification({ user, type: 'applicationApproved', isRead: true });
   await renderApp({ api, user, route: { screen: 'Earnings' } });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Notifications, 1 unread' }));
+  await pressButton('Notifications, 1 unread');
 
   expect(await screen.findByRole('button', { name: /^Unread: \$2\.00 is on its way/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Approved: you earned \$2\.00/ })).toBeOnTheScreen();
@@ -80,7 +81,7 @@ test('marks only the opened notification as read', async () => {
   api.addNotification({ user, type: 'payoutFailed' });
   await renderNotifications(api, user);
 
-  await userEvent.press(await screen.findByText('$2.00 is on its way'));
+  await fireEventAsync.press(await screen.findByText('$2.00 is on its way'));
 
   expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
   expect(api.database.notifications.map(({ isRead }) => isRead)).toEqual([true, false]);
@@ -92,7 +93,7 @@ test('marks all notifications as read', async () => {
   api.addNotification({ user, type: 'payoutFailed' });
   await renderNotifications(api, user);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+  await pressButton('Mark all as read');
 
   expect(await screen.findByText('All read')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Unread:/ })).toBeNull();
@@ -104,7 +105,7 @@ test('reports a failure to mark all as read', async () => {
   api.network.failNextRequest('markNotificationsRead', 'timeout');
   await renderNotifications(api, user);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+  await pressButton('Mark all as read');
 
   expect(await screen.findByText(/^This is taking too long/)).toBeOnTheScreen();
 });

@@ -57,9 +57,6 @@ async function runEvents(events) {
   return { serverValues: harness.getServerValues(), lastEdits };
 }
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 test('the server ends with the last edit of every task, whatever is dropped, delayed or restarted', async () => {
   await fc.assert(
     fc.asyncProperty(

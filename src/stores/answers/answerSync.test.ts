@@ -8,24 +8,22 @@ import { useAnswerDraftStore } from './useAnswerDraftStore';
 const HOUR_MS = 3_600_000;
 let harness;
 
-function settleSync() {
+function advancePastRetries() {
   return jest.advanceTimersByTimeAsync(60_000);
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
   harness = await createSyncHarness();
 });
 
 afterEach(() => {
   harness.stopApp();
-  jest.useRealTimers();
 });
 
 describe('sending', () => {
   test('sends a burst of keystrokes in one request', async () => {
     for (const text of ['b', 'bu', 'bus']) harness.editTask(0, text);
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.api.network.getRequests('saveAnswers')).toHaveLength(1);
   });
@@ -34,7 +32,7 @@ describe('sending', () => {
     harness.editTask(1, 'first');
     jest.advanceTimersByTime(10);
     harness.editTask(0, 'second');
-    await settleSync();
+    await advancePastRetries();
 
     const [{ body }] = harness.api.network.getRequests('saveAnswers');
     expect(body.answers.map(({ value }) => value)).toEqual(['first', 'second']);
@@ -47,27 +45,27 @@ describe('sending', () => {
 
     harness.editTask(0, 'train');
     releaseRequest();
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getServerValues()).toEqual(['train', null]);
   });
 
   test('sends a cleared answer', async () => {
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     harness.editTask(0, '');
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getServerValues()).toEqual([null, null]);
   });
 
   test('keeps the last valid answer on the server while the input is invalid', async () => {
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     harness.editTask(0, 'a'.repeat(201));
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getServerValues()).toEqual(['bus', null]);
   });
@@ -87,7 +85,7 @@ describe('failures', () => {
   test('sends nothing while offline', async () => {
     onlineManager.setOnline(false);
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.api.network.getRequests('saveAnswers')).toEqual([]);
   });
@@ -95,7 +93,7 @@ describe('failures', () => {
   test('skips the backoff when the connection returns', async () => {
     harness.api.network.isReachable = false;
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
     onlineManager.setOnline(false);
 
     harness.api.network.isReachable = true;
@@ -108,7 +106,7 @@ describe('failures', () => {
   test('confirms an answer whose response was lost', async () => {
     harness.api.network.failNextRequest('saveAnswers', 'droppedResponse');
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     expect(await hasUnsyncedAnswers(harness.user.id)).toBe(false);
   });
@@ -117,7 +115,7 @@ describe('failures', () => {
     harness.serverTasks[0].max = 2;
     harness.editTask(1, 'train');
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getServerValues()).toEqual([null, 'train']);
   });
@@ -125,7 +123,7 @@ describe('failures', () => {
   test("keeps a refused answer with the server's message", async () => {
     harness.serverTasks[0].max = 2;
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getDraftAnswer(0)).toMatchObject({
       input: 'bus',
@@ -136,7 +134,7 @@ describe('failures', () => {
   test('deletes the draft of an application that has expired', async () => {
     harness.application.state = 'expired';
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     expect(useAnswerDraftStore.getState()).toEqual(
       expect.objectContaining({ applications: {}, answers: {} }),
@@ -150,7 +148,7 @@ describe('a second phone', () => {
     await downloadApplication(harness.application.id);
 
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getServerValues()).toEqual(['bus', null]);
   });
@@ -158,7 +156,7 @@ describe('a second phone', () => {
   test('does not overwrite a newer answer with a slow sync', async () => {
     harness.editTask(0, 'bus');
     harness.saveFromOtherPhone(0, 'train', Date.now() + 100);
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getServerValues()).toEqual(['train', null]);
   });
@@ -166,7 +164,7 @@ describe('a second phone', () => {
   test('keeps a stale input beside the newer answer', async () => {
     harness.editTask(0, 'bus');
     harness.saveFromOtherPhone(0, 'train', Date.now() + HOUR_MS);
-    await settleSync();
+    await advancePastRetries();
 
     expect(harness.getDraftAnswer(0)).toMatchObject({
       input: 'train',
@@ -186,7 +184,7 @@ describe('a second phone', () => {
 
   test('adopts an answer that another phone saved under the same revision', async () => {
     harness.editTask(0, 'bus');
-    await settleSync();
+    await advancePastRetries();
     harness.saveFromOtherPhone(0, 'train', harness.getDraftAnswer(0).revision);
 
     await downloadApplication(harness.application.id);
@@ -196,7 +194,7 @@ describe('a second phone', () => {
 
   test('keeps a trailing space when its own answer is downloaded', async () => {
     harness.editTask(0, 'by ');
-    await settleSync();
+    await advancePastRetries();
 
     await downloadApplication(harness.application.id);
 

@@ -27,13 +27,10 @@ function getTaskKey(kind, index) {
   return `tuppence.drafts/${harness.user.id}/${harness.application.id}/${kind}/${harness.serverTasks[index].id}`;
 }
 
-beforeEach(() => jest.useFakeTimers());
-
 afterEach(async () => {
   harness.stopApp();
   AsyncStorage.setItem.mockImplementation(storeItem);
   await clearAnswerDrafts(harness.user.id);
-  jest.useRealTimers();
 });
 
 test('restores 0 after a restart', async () => {

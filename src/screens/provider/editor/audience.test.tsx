@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../../dev/fake-api/FakeApi';
-import { renderEditor, saveDraft, showSection, typeInto } from '../../../../test/editorActions';
-import { pressButton } from '../../../../test/pressButton';
+import { renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
+import { pressButton, pressControl, typeInto } from '../../../../test/screenActions';
 
 const AT_LEAST_40 = { field: 'age', operator: 'gte', value: ['40'] };
 const AT_MOST_30 = { field: 'age', operator: 'lte', value: ['30'] };
@@ -10,7 +10,7 @@ const IMPOSSIBLE_AGE_MESSAGE = 'Nobody can meet all of your age conditions.';
 
 async function renderAudience(projectFields = {}, api = new FakeApi()) {
   const editor = await renderEditor(projectFields, { api });
-  showSection('Audience');
+  await showSection('Audience');
   return editor;
 }
 
@@ -22,7 +22,7 @@ function createApiWithParticipants(participantCount, attributes = {}) {
 
 async function selectOption(dropdownName, optionName) {
   await pressButton(dropdownName);
-  fireEvent.press(await screen.findByRole('radio', { name: optionName }));
+  await pressControl('radio', optionName);
 }
 
 describe('conditions', () => {
@@ -30,7 +30,7 @@ describe('conditions', () => {
     const { getSavedDraft } = await renderAudience();
     await pressButton('Add condition');
     await selectOption(/^Condition 1 operator/, 'at most');
-    typeInto('Condition 1 age', ' 65 ');
+    await typeInto('Condition 1 age', ' 65 ');
 
     await saveDraft();
 
@@ -42,8 +42,8 @@ describe('conditions', () => {
     await pressButton('Add condition');
     await selectOption(/^Condition 1 field/, 'Country');
     await pressButton('Add countries');
-    typeInto('Search countries', 'cana');
-    fireEvent.press(await screen.findByRole('checkbox', { name: 'Canada' }));
+    await typeInto('Search countries', 'cana');
+    await pressControl('checkbox', 'Canada');
     await pressButton('Done');
 
     await saveDraft();
@@ -74,7 +74,7 @@ describe('conditions', () => {
   test('refuses an empty condition, from any section', async () => {
     await renderAudience({ conditions: [AT_LEAST_40] });
     await pressButton('Add condition');
-    showSection('Details');
+    await showSection('Details');
 
     await pressButton('Save');
 
@@ -84,15 +84,15 @@ describe('conditions', () => {
   test('shows the server’s refusal of an impossible set as it is typed', async () => {
     await renderAudience({ conditions: [{ ...AT_LEAST_40, value: ['21'] }, AT_MOST_30] });
 
-    typeInto('Condition 1 age', '40');
+    await typeInto('Condition 1 age', '40');
 
     expect(await screen.findByText(IMPOSSIBLE_AGE_MESSAGE)).toBeOnTheScreen();
   });
 
   test('moves to an impossible set when the server refuses to save it', async () => {
     await renderAudience({ conditions: [{ ...AT_LEAST_40, value: ['21'] }, AT_MOST_30] });
-    typeInto('Condition 1 age', '40');
-    showSection('Tasks');
+    await typeInto('Condition 1 age', '40');
+    await showSection('Tasks');
 
     await pressButton('Save');
 
@@ -126,7 +126,7 @@ describe('estimate', () => {
     await screen.findByText('About 30');
 
     await pressButton('Add condition');
-    typeInto('Condition 1 age', '110');
+    await typeInto('Condition 1 age', '110');
 
     expect(await screen.findByText('Fewer than 25')).toBeOnTheScreen();
   });

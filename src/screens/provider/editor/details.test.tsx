@@ -1,18 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import * as locale from '@/utils/locale';
 
 import { FakeApi } from '../../../../dev/fake-api/FakeApi';
-import {
-  fillDetails,
-  renderEditor,
-  saveDraft,
-  showSection,
-  typeInto,
-  waitForRoute,
-} from '../../../../test/editorActions';
-import { pressButton } from '../../../../test/pressButton';
+import { fillDetails, renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton, pressControl, typeInto, waitForRoute } from '../../../../test/screenActions';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -25,7 +18,7 @@ describe('reward', () => {
     ['1.15', 115],
   ])('saves %j as %i cents', async (reward, expectedCents) => {
     const { getSavedDraft } = await renderEditor();
-    fillDetails({ reward });
+    await fillDetails({ reward });
 
     await saveDraft();
 
@@ -35,7 +28,7 @@ describe('reward', () => {
   test('saves "2,50" as 250 cents in a German locale', async () => {
     jest.spyOn(locale, 'getDecimalSeparator').mockReturnValue(',');
     const { getSavedDraft } = await renderEditor();
-    fillDetails({ reward: '2,50' });
+    await fillDetails({ reward: '2,50' });
 
     await saveDraft();
 
@@ -49,7 +42,7 @@ describe('reward', () => {
     ['two', 'Enter an amount in dollars, like 2.50.'],
   ])('blocks Save for %j', async (reward, expectedMessage) => {
     const { getSavedDraft } = await renderEditor();
-    fillDetails({ reward });
+    await fillDetails({ reward });
 
     await pressButton('Save');
 
@@ -60,7 +53,7 @@ describe('reward', () => {
   test('shows the server’s total of $12.10 for $1.15 and 10 slots', async () => {
     await renderEditor();
 
-    fillDetails({ reward: '1.15', slots: '10' });
+    await fillDetails({ reward: '1.15', slots: '10' });
 
     expect(await screen.findByText('$12.10')).toBeOnTheScreen();
   });
@@ -73,7 +66,7 @@ describe('reward', () => {
 
   test('warns below $8 an hour without blocking Save', async () => {
     const { getSavedDraft } = await renderEditor();
-    fillDetails({ reward: '0.50' });
+    await fillDetails({ reward: '0.50' });
 
     await saveDraft();
 
@@ -85,13 +78,13 @@ describe('reward', () => {
 describe('saving', () => {
   test('sends every field of the details', async () => {
     const { getSavedDraft } = await renderEditor();
-    fillDetails({ title: '  Caffeine and focus ', slots: '1,000' });
-    typeInto('Description', 'Three quick questions.');
-    typeInto('Consent text (optional)', 'I agree.');
+    await fillDetails({ title: '  Caffeine and focus ', slots: '1,000' });
+    await typeInto('Description', 'Three quick questions.');
+    await typeInto('Consent text (optional)', 'I agree.');
     await pressButton('Category, Academic');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Industry' }));
+    await pressControl('radio', 'Industry');
     await pressButton(/^Deadline/);
-    fireEvent.changeText(screen.getByTestId('date-picker'), '2099-03-15');
+    await fireEventAsync.changeText(screen.getByTestId('date-picker'), '2099-03-15');
 
     await saveDraft();
 
@@ -108,7 +101,7 @@ describe('saving', () => {
 
   test('moves to the section of the first error', async () => {
     await renderEditor();
-    showSection('Tasks');
+    await showSection('Tasks');
 
     await pressButton('Save');
 
@@ -117,7 +110,7 @@ describe('saving', () => {
 
   test('keeps a title that is too long, and says why it cannot be saved', async () => {
     await renderEditor();
-    fillDetails({ title: '👍'.repeat(121) });
+    await fillDetails({ title: '👍'.repeat(121) });
 
     await pressButton('Save');
 
@@ -127,10 +120,10 @@ describe('saving', () => {
 
   test('updates the same draft on a second Save', async () => {
     const { api } = await renderEditor();
-    fillDetails();
+    await fillDetails();
     await saveDraft();
 
-    typeInto('Title', 'Tea and focus');
+    await typeInto('Title', 'Tea and focus');
     await pressButton('Close');
     await pressButton('Save and close');
 
@@ -140,7 +133,7 @@ describe('saving', () => {
 
   test('shows a failed save and keeps what was typed', async () => {
     const { api } = await renderEditor();
-    fillDetails({ title: 'Caffeine and focus' });
+    await fillDetails({ title: 'Caffeine and focus' });
     api.network.failNextRequest('createProject', 'timeout');
 
     await pressButton('Save');
@@ -151,9 +144,9 @@ describe('saving', () => {
 
   test('disables Save and Publish offline, and says why', async () => {
     const { app } = await renderEditor({});
-    showSection('Tasks');
+    await showSection('Tasks');
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
@@ -187,7 +180,7 @@ describe('a published project', () => {
 
   test('saves a new title and closes', async () => {
     const { app, project } = await renderEditor({ state: 'published' });
-    typeInto('Title', 'Tea and focus');
+    await typeInto('Title', 'Tea and focus');
 
     await pressButton('Save changes');
 

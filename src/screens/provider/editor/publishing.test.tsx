@@ -2,13 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { parseDeepLink } from '@/navigation/parseDeepLink';
 
-import { renderEditor, showSection, typeInto, waitForRoute } from '../../../../test/editorActions';
-import { pressButton } from '../../../../test/pressButton';
+import { renderEditor, showSection } from '../../../../test/editorActions';
+import { pressButton, typeInto, waitForRoute } from '../../../../test/screenActions';
 
 const PAY_BUTTON = 'Pay $21.00 and publish';
 
 async function pressPublish() {
-  showSection('Tasks');
+  await showSection('Tasks');
   await pressButton('Publish');
 }
 
@@ -47,7 +47,7 @@ describe('Publish', () => {
 
   test('saves changes, then shows their rewards, fee and total', async () => {
     await renderEditor({ slots: 10 });
-    typeInto('Reward (USD)', '1.15');
+    await typeInto('Reward (USD)', '1.15');
 
     await pressPublish();
 
@@ -141,7 +141,7 @@ describe('payment', () => {
   test('is disabled offline', async () => {
     const { app } = await renderFunding();
 
-    app.setOnline(false);
+    await app.setOnline(false);
 
     expect(screen.getByRole('button', { name: PAY_BUTTON })).toBeDisabled();
   });
@@ -188,7 +188,7 @@ describe('checkout page', () => {
     await app.restartApp();
     api.recordChargeOutcome(project, outcome);
 
-    app.openRoute(parseDeepLink(`tuppence://my-projects/${project.id}/payment`));
+    await app.openRoute(parseDeepLink(`tuppence://my-projects/${project.id}/payment`));
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });

@@ -1,15 +1,15 @@
-import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import * as taskSummary from '@/utils/editor/describeTask';
 
-import { renderEditor, saveDraft, showSection, typeInto, waitForRoute } from '../../../../test/editorActions';
-import { pressButton } from '../../../../test/pressButton';
+import { renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
+import { pressButton, pressControl, typeInto, waitForRoute } from '../../../../test/screenActions';
 
 const HUNDRED_PROMPTS = Array.from({ length: 100 }, (_, index) => `Question ${index + 1}`);
 
 async function renderTasks(prompts) {
   const editor = await renderEditor({ tasks: prompts.map((prompt) => ({ type: 'rating', prompt })) });
-  showSection('Tasks');
+  await showSection('Tasks');
   return { ...editor, getSavedPrompts: () => editor.getSavedDraft().tasks.map((task) => task.prompt) };
 }
 
@@ -18,8 +18,8 @@ afterEach(() => jest.restoreAllMocks());
 test('adds a choice task from options pasted one per line', async () => {
   const { getSavedDraft } = await renderTasks([]);
   await pressButton('Add task: Single choice');
-  typeInto('Prompt', 'Do you drink coffee?');
-  typeInto('Options', 'Yes, often\r\n\r\n  No \r\n');
+  await typeInto('Prompt', 'Do you drink coffee?');
+  await typeInto('Options', 'Yes, often\r\n\r\n  No \r\n');
   await pressButton('Add task');
   await screen.findByText('Single choice · 2 options · Required');
 
@@ -40,10 +40,10 @@ test('adds a choice task from options pasted one per line', async () => {
 test('adds an optional number task with limits', async () => {
   await renderTasks([]);
   await pressButton('Add task: Number');
-  typeInto('Prompt', 'Cups per day');
-  typeInto('Lowest number', '0');
-  typeInto('Highest number', '12');
-  fireEvent.press(screen.getByRole('switch', { name: 'Required' }));
+  await typeInto('Prompt', 'Cups per day');
+  await typeInto('Lowest number', '0');
+  await typeInto('Highest number', '12');
+  await pressControl('switch', 'Required');
 
   await pressButton('Add task');
 
@@ -63,12 +63,12 @@ test('shows a task’s errors at its fields', async () => {
 test('clears a reversed range’s error when the maximum is raised', async () => {
   await renderTasks([]);
   await pressButton('Add task: Number');
-  typeInto('Lowest number', '10');
-  typeInto('Highest number', '5');
+  await typeInto('Lowest number', '10');
+  await typeInto('Highest number', '5');
   await pressButton('Add task');
   await screen.findByText('The minimum is above the maximum.');
 
-  typeInto('Highest number', '50');
+  await typeInto('Highest number', '50');
 
   await waitForElementToBeRemoved(() => screen.queryByText('The minimum is above the maximum.'));
 });
@@ -76,7 +76,7 @@ test('clears a reversed range’s error when the maximum is raised', async () =>
 test('edits a task in place', async () => {
   const { getSavedPrompts } = await renderTasks(['First', 'Second']);
   await pressButton('Task 1: First');
-  typeInto('Prompt', 'Edited');
+  await typeInto('Prompt', 'Edited');
   await pressButton('Done');
   await screen.findByRole('button', { name: 'Task 1: Edited' });
 
@@ -88,9 +88,9 @@ test('edits a task in place', async () => {
 test('asks before closing a task that has changes', async () => {
   await renderTasks(['First']);
   await pressButton('Task 1: First');
-  typeInto('Prompt', 'Edited');
+  await typeInto('Prompt', 'Edited');
 
-  fireEvent.press(screen.getAllByRole('button', { name: 'Close' })[1]);
+  await fireEventAsync.press(screen.getAllByRole('button', { name: 'Close' })[1]);
 
   expect(await screen.findByText('What you changed in this task will be lost.')).toBeOnTheScreen();
 });
@@ -131,7 +131,7 @@ test.each([
   ['moveDown', ['First', 'Third', 'Second']],
 ])('reorders with the %s accessibility action', async (actionName, expectedPrompts) => {
   const { getSavedPrompts } = await renderTasks(['First', 'Second', 'Third']);
-  fireEvent(screen.getByRole('button', { name: 'Task 2: Second' }), 'accessibilityAction', {
+  await fireEventAsync(screen.getByRole('button', { name: 'Task 2: Second' }), 'accessibilityAction', {
     nativeEvent: { actionName },
   });
 
@@ -143,7 +143,7 @@ test.each([
 test('previews unsaved tasks without saving them', async () => {
   const { app, getSavedDraft } = await renderTasks([]);
   await pressButton('Add task: Rating');
-  typeInto('Prompt', 'How focused are you?');
+  await typeInto('Prompt', 'How focused are you?');
   await pressButton('Add task');
 
   await pressButton('Preview');
@@ -167,7 +167,7 @@ describe('with 100 tasks', () => {
     // Each row calls it once in every render.
     const describeTask = jest.spyOn(taskSummary, 'describeTask');
 
-    typeInto('Prompt', 'Edited');
+    await typeInto('Prompt', 'Edited');
 
     expect(describeTask).not.toHaveBeenCalled();
   });

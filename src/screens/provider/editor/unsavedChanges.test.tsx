@@ -2,21 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { clearEditorDrafts } from '@/stores/editorDrafts';
 
-import {
-  fillDetails,
-  renderEditor,
-  saveDraft,
-  showSection,
-  typeInto,
-  waitForRoute,
-} from '../../../../test/editorActions';
-import { pressButton } from '../../../../test/pressButton';
+import { fillDetails, renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
 import { renderApp } from '../../../../test/renderApp';
+import { pressButton, typeInto, waitForRoute } from '../../../../test/screenActions';
 
 describe('after a restart', () => {
   test('restores a new project', async () => {
     const { reopenAfterRestart } = await renderEditor();
-    typeInto('Reward (USD)', '0.2');
+    await typeInto('Reward (USD)', '0.2');
 
     await reopenAfterRestart();
 
@@ -26,7 +19,7 @@ describe('after a restart', () => {
 
   test('restores changes to a saved draft', async () => {
     const { reopenAfterRestart } = await renderEditor({ title: 'Caffeine and focus' });
-    typeInto('Title', 'Tea and focus');
+    await typeInto('Title', 'Tea and focus');
 
     await reopenAfterRestart();
 
@@ -35,8 +28,8 @@ describe('after a restart', () => {
 
   test('restores a new project without a connection', async () => {
     const { app, reopenAfterRestart } = await renderEditor();
-    app.setOnline(false);
-    typeInto('Title', 'Written in a tunnel');
+    await app.setOnline(false);
+    await typeInto('Title', 'Written in a tunnel');
 
     await reopenAfterRestart();
 
@@ -45,9 +38,9 @@ describe('after a restart', () => {
 
   test('reopens a half-written task', async () => {
     const { reopenAfterRestart } = await renderEditor();
-    showSection('Tasks');
+    await showSection('Tasks');
     await pressButton('Add task: Rating');
-    typeInto('Prompt', 'How focused');
+    await typeInto('Prompt', 'How focused');
 
     await reopenAfterRestart();
 
@@ -56,9 +49,9 @@ describe('after a restart', () => {
 
   test('starts an empty project once the last one was saved', async () => {
     const { reopenAfterRestart } = await renderEditor();
-    fillDetails();
+    await fillDetails();
     await saveDraft();
-    typeInto('Title', 'Changed after saving');
+    await typeInto('Title', 'Changed after saving');
 
     await reopenAfterRestart();
 
@@ -67,7 +60,7 @@ describe('after a restart', () => {
 
   test('goes back to the saved draft when restored changes are discarded', async () => {
     const { reopenAfterRestart } = await renderEditor({ title: 'Caffeine and focus' });
-    typeInto('Title', 'Tea and focus');
+    await typeInto('Title', 'Tea and focus');
     await reopenAfterRestart();
 
     await pressButton('Discard them');
@@ -78,7 +71,7 @@ describe('after a restart', () => {
 
   test('restores nothing once the account’s drafts are cleared', async () => {
     const { provider, reopenAfterRestart } = await renderEditor();
-    typeInto('Title', 'Confidential study');
+    await typeInto('Title', 'Confidential study');
 
     await clearEditorDrafts(provider.id);
     await reopenAfterRestart();
@@ -89,7 +82,7 @@ describe('after a restart', () => {
 
 test('hides unsaved changes from another account on the phone', async () => {
   const { api } = await renderEditor();
-  typeInto('Title', 'Confidential study');
+  await typeInto('Title', 'Confidential study');
   screen.unmount();
 
   await renderApp({ api, user: api.addProvider(), route: { screen: 'ProjectEditor' } });
@@ -100,8 +93,8 @@ test('hides unsaved changes from another account on the phone', async () => {
 describe('leaving', () => {
   test('closes at once when nothing changed', async () => {
     const { app } = await renderEditor({ conditions: [{ field: 'age', operator: 'gte', value: ['21'] }] });
-    showSection('Audience');
-    showSection('Tasks');
+    await showSection('Audience');
+    await showSection('Tasks');
 
     await pressButton('Close');
 
@@ -110,7 +103,7 @@ describe('leaving', () => {
 
   test('asks first when there are unsaved changes', async () => {
     const { app } = await renderEditor();
-    typeInto('Title', 'Caffeine');
+    await typeInto('Title', 'Caffeine');
 
     await pressButton('Close');
 
@@ -123,19 +116,19 @@ describe('leaving', () => {
     ['Discard changes', ''],
   ])('"%s" leaves the title %j for the next visit', async (choice, expectedTitle) => {
     const { app } = await renderEditor();
-    typeInto('Title', 'Caffeine');
+    await typeInto('Title', 'Caffeine');
     await pressButton('Close');
 
     await pressButton(choice);
     await waitForRoute(app, 'Projects');
-    app.openRoute({ screen: 'ProjectEditor' });
+    await app.openRoute({ screen: 'ProjectEditor' });
 
     expect(await screen.findByLabelText('Title')).toHaveDisplayValue(expectedTitle);
   });
 
   test('stays on the first error when "Save and close" cannot save', async () => {
     await renderEditor();
-    fillDetails({ reward: '0.20' });
+    await fillDetails({ reward: '0.20' });
     await pressButton('Close');
 
     await pressButton('Save and close');
