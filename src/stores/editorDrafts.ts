@@ -5,6 +5,8 @@ import { persist, type PersistStorage, type StorageValue } from 'zustand/middlew
 import type { ProjectFormValues } from '@/utils/editor/projectForm';
 import type { TaskFormValues } from '@/utils/editor/taskForm';
 
+import { listStorageKeys } from './listStorageKeys';
+
 /** What the Project Editor holds and the server does not have yet. */
 export interface EditorDraft {
   values: ProjectFormValues | null;
@@ -60,6 +62,5 @@ export function deleteEditorDraft(userId: string, projectId: string): Promise<vo
 }
 
 export async function clearEditorDrafts(userId: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getAccountPrefix(userId))));
+  await AsyncStorage.multiRemove(await listStorageKeys(getAccountPrefix(userId)));
 }

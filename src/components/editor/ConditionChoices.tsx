@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { FilterPill } from '@/components/ui/FilterPill';
 import { PillRow } from '@/components/ui/PillRow';
 import { Sheet } from '@/components/ui/Sheet';
+import { toggleItem } from '@/utils/toggleItem';
 
 interface ConditionChoicesProps {
   field: ChoiceField;
@@ -22,7 +23,7 @@ export function ConditionChoices({ field, values, onChange }: ConditionChoicesPr
   const [isPicking, setIsPicking] = useState(false);
 
   function toggleValue(value: string): void {
-    onChange(values.includes(value) ? values.filter((other) => other !== value) : [...values, value]);
+    onChange(toggleItem(values, value));
   }
 
   if (field === 'gender') {

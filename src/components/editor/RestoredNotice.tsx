@@ -2,8 +2,9 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { Notice } from '@/components/ui/Notice';
+
+import { DiscardSheet } from './DiscardSheet';
 
 interface RestoredNoticeProps {
   onDiscard: () => void;
@@ -20,14 +21,10 @@ export function RestoredNotice({ onDiscard }: RestoredNoticeProps): ReactElement
         message={t('restored.message')}
         action={{ label: t('restored.discard'), onPress: () => setIsConfirming(true) }}
       />
-      <ConfirmationSheet
-        destructive
+      <DiscardSheet
         visible={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('discard.title')}
         message={t('discard.projectMessage')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.keepEditing')}
         onConfirm={onDiscard}
       />
     </>

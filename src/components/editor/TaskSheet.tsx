@@ -6,7 +6,6 @@ import { StyleSheet } from 'react-native';
 
 import { ActionGroup } from '@/components/ui/ActionGroup';
 import { Button } from '@/components/ui/Button';
-import { ConfirmationSheet } from '@/components/ui/ConfirmationSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/useToast';
@@ -16,6 +15,7 @@ import { editorLimits } from '@/utils/editor/editorLimits';
 import type { EditorTask } from '@/utils/editor/taskForm';
 import { playErrorHaptic } from '@/utils/haptics';
 
+import { DiscardSheet } from './DiscardSheet';
 import { TaskFields } from './TaskFields';
 
 interface TaskSheetProps {
@@ -86,14 +86,10 @@ export function TaskSheet({ taskForm, taskList }: TaskSheetProps): ReactElement 
       }
     >
       <TaskFields control={form.control} isNew={!listedTask} />
-      <ConfirmationSheet
-        destructive
+      <DiscardSheet
         visible={isConfirmingDiscard}
         onClose={() => setIsConfirmingDiscard(false)}
-        title={t('discard.title')}
         message={t('discard.taskMessage')}
-        confirmLabel={t('discard.confirm')}
-        cancelLabel={t('discard.keepEditing')}
         onConfirm={() => {
           setIsConfirmingDiscard(false);
           closeTask();

@@ -11,6 +11,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListItem } from '@/components/ui/ListItem';
 import { Panel } from '@/components/ui/Panel';
 import { StatusBadge } from '@/components/ui/StatusBadge';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import type { PayoutOnboarding } from '@/hooks/payouts/usePayoutOnboarding';
 import type { Earnings } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
@@ -19,15 +20,11 @@ import { formatCents } from '@/utils/formatNumber';
 interface PayoutAccountPanelProps {
   earnings: Pick<Earnings, 'payoutStatus' | 'pendingCents'>;
   onboarding: PayoutOnboarding;
-  isOnline: boolean;
 }
 
-export function PayoutAccountPanel({
-  earnings,
-  onboarding,
-  isOnline,
-}: PayoutAccountPanelProps): ReactElement {
-  const { t } = useTranslation(['earnings', 'common']);
+export function PayoutAccountPanel({ earnings, onboarding }: PayoutAccountPanelProps): ReactElement {
+  const { t } = useTranslation('earnings');
+  const offlineReason = useOfflineReason();
   const { payoutStatus, pendingCents } = earnings;
 
   if (payoutStatus === 'active') {
@@ -52,15 +49,12 @@ export function PayoutAccountPanel({
         title={t(`${textKey}.title`, { amount })}
         subtitle={t(`${textKey}.message`, { amount })}
       />
-      <ActionGroup
-        error={onboarding.errorMessage}
-        disabledReason={isOnline ? undefined : t('common:needsConnection')}
-      >
+      <ActionGroup error={onboarding.errorMessage} disabledReason={offlineReason}>
         <Button
           label={t('account.setUp')}
           trailingIcon={ExternalLink}
           busy={onboarding.isStarting}
-          disabled={!isOnline}
+          disabled={offlineReason !== undefined}
           onPress={onboarding.start}
         />
       </ActionGroup>

@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +6,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListItem } from '@/components/ui/ListItem';
-import { StatusBadge, type StatusBadgeProps } from '@/components/ui/StatusBadge';
-import type { Payout, PayoutStatus } from '@/services/api/generated/types.gen';
+import { StatusBadge } from '@/components/ui/StatusBadge';
+import type { Payout } from '@/services/api/generated/types.gen';
 import { spacing } from '@/theme/tokens';
 import { formatDay } from '@/utils/formatDate';
 import { formatCents } from '@/utils/formatNumber';
+
+import { PAYOUT_APPEARANCES } from './payoutAppearances';
 
 interface PayoutRowProps {
   payout: Payout;
@@ -22,12 +21,6 @@ interface PayoutRowProps {
   onPress: () => void;
   onRetry: () => void;
 }
-
-const BADGE_BY_STATUS: Record<PayoutStatus, Omit<StatusBadgeProps, 'label'>> = {
-  paid: { tone: 'success', icon: Check },
-  pending: { tone: 'warning', icon: Hourglass },
-  failed: { tone: 'danger', icon: CircleAlert },
-};
 
 export function PayoutRow({ payout, isOnline, isRetrying, onPress, onRetry }: PayoutRowProps): ReactElement {
   const { t } = useTranslation(['earnings', 'common']);
@@ -51,7 +44,7 @@ export function PayoutRow({ payout, isOnline, isRetrying, onPress, onRetry }: Pa
             <AppText variant="itemTitle" tone={isPaid ? 'success' : 'default'}>
               {isPaid ? t('payouts.paidAmount', { amount }) : amount}
             </AppText>
-            <StatusBadge label={status} {...BADGE_BY_STATUS[payout.status]} />
+            <StatusBadge label={status} {...PAYOUT_APPEARANCES[payout.status]} />
           </View>
         }
       />

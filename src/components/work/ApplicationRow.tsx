@@ -1,11 +1,10 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PAYOUT_APPEARANCES } from '@/components/payouts/payoutAppearances';
 import { CategoryTile } from '@/components/projects/CategoryTile';
 import { AppPressable } from '@/components/ui/AppPressable';
 import { AppText } from '@/components/ui/AppText';
@@ -30,11 +29,6 @@ interface ApplicationRowProps {
   onContinue: () => void;
   onContactSupport: () => void;
 }
-
-const PAYOUT_BADGES = {
-  pending: { icon: Clock, tone: 'warning' },
-  failed: { icon: CircleAlert, tone: 'danger' },
-} as const;
 
 export function ApplicationRow({
   application,
@@ -81,7 +75,7 @@ export function ApplicationRow({
           </View>
         )}
         {(payoutStatus === 'pending' || payoutStatus === 'failed') && (
-          <StatusBadge {...PAYOUT_BADGES[payoutStatus]} label={t(`badges.${payoutStatus}`)} />
+          <StatusBadge {...PAYOUT_APPEARANCES[payoutStatus]} label={t(`badges.${payoutStatus}`)} />
         )}
       </AppPressable>
       {state === 'inProgress' && (

@@ -2,13 +2,12 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { QueryState } from '@/components/ui/QueryContent';
+import { PAYMENT_POLL_INTERVAL_MS } from '@/hooks/ownedProjects/useOwnedProject';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { createEditorDraftStore, type EditorDraftStore } from '@/stores/editorDrafts';
 import { hasOpenCharge } from '@/utils/editor/paymentOutcome';
-
-const PAYMENT_POLL_INTERVAL_MS = 2000;
 
 export interface EditorSource {
   /** Undefined until a new project is first saved. */

@@ -7,7 +7,6 @@ import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { EMPTY_EDITOR_DRAFT, moveEditorDraft } from '@/stores/editorDrafts';
-import { isSameJson } from '@/utils/editor/isSameJson';
 import {
   createProjectFormValues,
   projectFormSchema,
@@ -16,6 +15,7 @@ import {
   type ProjectFormOutput,
   type ProjectFormValues,
 } from '@/utils/editor/projectForm';
+import { isSameJson } from '@/utils/isSameJson';
 
 import type { EditorSource } from './useEditorSource';
 import { useSaveProject } from './useSaveProject';

@@ -1,9 +1,9 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useDeviceServices } from '@/hooks/device/useDeviceServices';
+import { storeOwnedProject } from '@/hooks/ownedProjects/storeOwnedProject';
 import { i18n } from '@/i18n/i18n';
 import { getRefusal } from '@/services/api/apiErrors';
-import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import { publishProject } from '@/services/api/generated/sdk.gen';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { getPaymentOutcome, hasOpenCharge, type PaymentOutcome } from '@/utils/editor/paymentOutcome';
@@ -27,7 +27,7 @@ export function useProjectPayment(project: OwnedProject): ProjectPayment {
     mutationFn: async () => (await publishProject({ path, body: { revision: project.revision } })).data,
     onMutate: () => checkout.reset(),
     onSuccess: (result) => {
-      queryClient.setQueryData(getOwnedProjectOptions({ path }).queryKey, result);
+      storeOwnedProject(queryClient, result);
       if (result.paymentUrl !== null) checkout.mutate(result.paymentUrl);
     },
     meta: { invalidates: ['getOwnedProject'] },

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
 
-import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
+import { storeOwnedProject } from '@/hooks/ownedProjects/storeOwnedProject';
 import { createProject, replaceDraft, updateProjectText } from '@/services/api/generated/sdk.gen';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { toProjectDraft, type ProjectFormOutput } from '@/utils/editor/projectForm';
@@ -26,8 +26,7 @@ export function useSaveProject(
 
   return useMutation({
     mutationFn: (output) => sendProject(project, output),
-    onSuccess: (saved) =>
-      queryClient.setQueryData(getOwnedProjectOptions({ path: { id: saved.id } }).queryKey, saved),
+    onSuccess: (saved) => storeOwnedProject(queryClient, saved),
     meta: { invalidates: ['listOwnedProjects', 'getOwnedProject', 'getProject', 'searchProjects'] },
   });
 }

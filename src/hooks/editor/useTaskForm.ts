@@ -4,7 +4,6 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 
 import type { TaskType } from '@/services/api/generated/types.gen';
 import type { EditorDraftStore } from '@/stores/editorDrafts';
-import { isSameJson } from '@/utils/editor/isSameJson';
 import {
   createTaskFormValues,
   taskFormSchema,
@@ -12,6 +11,7 @@ import {
   type EditorTask,
   type TaskFormValues,
 } from '@/utils/editor/taskForm';
+import { isSameJson } from '@/utils/isSameJson';
 
 export interface TaskFormState {
   form: UseFormReturn<TaskFormValues, unknown, EditorTask>;

@@ -5,7 +5,7 @@ import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { hasOpenCharge } from '@/utils/editor/paymentOutcome';
 
-const POLL_INTERVAL_MS = 2000;
+export const PAYMENT_POLL_INTERVAL_MS = 2000;
 
 /** Polls while the screen is focused and the project has an open charge or a pending refund. */
 export function useOwnedProject(projectId: string): UseQueryResult<OwnedProject> {
@@ -15,7 +15,9 @@ export function useOwnedProject(projectId: string): UseQueryResult<OwnedProject>
     ...getOwnedProjectOptions({ path: { id: projectId } }),
     refetchInterval: ({ state: { data: project } }) => {
       if (!isFocused || !project) return false;
-      return hasOpenCharge(project) || project.statement.pendingRefundCents > 0 ? POLL_INTERVAL_MS : false;
+      return hasOpenCharge(project) || project.statement.pendingRefundCents > 0
+        ? PAYMENT_POLL_INTERVAL_MS
+        : false;
     },
   });
 }

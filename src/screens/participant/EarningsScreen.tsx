@@ -10,7 +10,6 @@ import { QueryContent } from '@/components/ui/QueryContent';
 import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StaleDataNotice } from '@/components/ui/StaleDataNotice';
 import { TabHeader } from '@/components/ui/TabHeader';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
 import { useNotificationBell } from '@/hooks/notifications/useNotificationBell';
 import { useEarnings } from '@/hooks/payouts/useEarnings';
 import { usePayoutOnboarding } from '@/hooks/payouts/usePayoutOnboarding';
@@ -19,7 +18,6 @@ import { PayoutList } from './PayoutList';
 
 export function EarningsScreen(): ReactElement {
   const { t } = useTranslation('common');
-  const isOnline = useIsOnline();
   const bell = useNotificationBell();
   const onboarding = usePayoutOnboarding();
   const { totalsQuery, payouts, refresh } = useEarnings();
@@ -50,7 +48,7 @@ export function EarningsScreen(): ReactElement {
               <>
                 <StaleDataNotice query={{ isRefetchError }} onRetry={refresh} />
                 <EarningsTotals earnings={earnings} />
-                <PayoutAccountPanel earnings={earnings} onboarding={onboarding} isOnline={isOnline} />
+                <PayoutAccountPanel earnings={earnings} onboarding={onboarding} />
               </>
             }
           />

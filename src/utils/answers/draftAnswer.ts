@@ -1,4 +1,5 @@
 import type { Answer, AnswerResult, AnswerValue, Task } from '@/services/api/generated/types.gen';
+import { isSameJson } from '@/utils/isSameJson';
 
 import { type RawAnswer, checkAnswer, toRawAnswer } from './checkAnswer';
 
@@ -38,7 +39,7 @@ export function mergeServerAnswer(task: Task, local: DraftAnswer | undefined, se
   if (!local) return adopted;
 
   const isSynced = local.status === 'synced';
-  const hasSameValue = local.status !== 'invalid' && JSON.stringify(local.value) === JSON.stringify(value);
+  const hasSameValue = local.status !== 'invalid' && isSameJson(local.value, value);
   if (revision < local.revision) return local;
   // Two phones can produce the same revision, and the server keeps the one that arrives last.
   if (revision === local.revision && (hasSameValue || !isSynced)) return local;

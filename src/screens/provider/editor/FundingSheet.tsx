@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { IconText } from '@/components/ui/IconText';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { useProjectPayment } from '@/hooks/editor/useProjectPayment';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { formatCents } from '@/utils/formatNumber';
@@ -22,8 +22,8 @@ interface FundingSheetProps {
 }
 
 export function FundingSheet({ project, visible, onClose }: FundingSheetProps): ReactElement {
-  const { t } = useTranslation(['editor', 'common']);
-  const isOnline = useIsOnline();
+  const { t } = useTranslation('editor');
+  const offlineReason = useOfflineReason();
   const { outcome, errorMessage, isPaying, pay, forgetAttempt } = useProjectPayment(project);
   const amount = formatCents(project.quote.totalCents);
 
@@ -40,11 +40,11 @@ export function FundingSheet({ project, visible, onClose }: FundingSheetProps): 
       title={t('funding.title')}
       subtitle={project.title}
       footer={
-        <ActionGroup error={errorMessage} disabledReason={isOnline ? undefined : t('common:needsConnection')}>
+        <ActionGroup error={errorMessage} disabledReason={offlineReason}>
           <Button
             label={t(outcome ? `funding.outcomes.${outcome}.action` : 'funding.pay', { amount })}
             busy={isPaying}
-            disabled={!isOnline}
+            disabled={offlineReason !== undefined}
             onPress={pay}
           />
         </ActionGroup>

@@ -12,6 +12,7 @@ import { ScreenLayout } from '@/components/ui/ScreenLayout';
 import { StackHeader } from '@/components/ui/StackHeader';
 import { useToast } from '@/components/ui/useToast';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import type { EditorSource } from '@/hooks/editor/useEditorSource';
 import { useLeaveGuard } from '@/hooks/editor/useLeaveGuard';
 import { useProjectForm } from '@/hooks/editor/useProjectForm';
@@ -24,10 +25,11 @@ interface PublishedProjectEditorProps {
 }
 
 export function PublishedProjectEditor({ source }: PublishedProjectEditorProps): ReactElement {
-  const { t } = useTranslation(['editor', 'common']);
+  const { t } = useTranslation('editor');
   const navigation = useRootNavigation();
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const offlineReason = useOfflineReason();
   const projectForm = useProjectForm(source);
   const { form, hasUnsavedChanges, isRestored, isSaving, discardChanges } = projectForm;
   const submitProject = useProjectSubmit(projectForm, form.setFocus);
@@ -48,7 +50,7 @@ export function PublishedProjectEditor({ source }: PublishedProjectEditorProps):
     <ScreenLayout
       header={<StackHeader backIcon="close" onBack={closeEditor} title={t('titles.published')} />}
       footer={
-        <ActionFooter disabledReason={isOnline ? undefined : t('common:needsConnection')}>
+        <ActionFooter disabledReason={offlineReason}>
           <Button
             label={t('published.save')}
             busy={isSaving}

@@ -1,4 +1,4 @@
-/** Compares form values, whose keys keep the order in which they were created. */
+/** Compares JSON values whose object keys are in the same order. */
 export function isSameJson(first: unknown, second: unknown): boolean {
   return JSON.stringify(first) === JSON.stringify(second);
 }
