@@ -54,7 +54,7 @@ export function AudienceEstimatePanel(props: AudienceEstimatePanelProps): ReactE
   const { estimate } = props;
   const lines = describeEstimate(props);
   const warning = getWarning(props);
-  const isHealthy = estimate.status === 'ready' && warning === undefined;
+  const isSufficient = estimate.status === 'ready' && warning === undefined;
 
   return (
     <>
@@ -77,7 +77,7 @@ export function AudienceEstimatePanel(props: AudienceEstimatePanelProps): ReactE
         {estimate.status === 'failed' ? (
           <Button variant="text" label={t('actions.retry')} onPress={estimate.retry} />
         ) : (
-          <Icon icon={Users} size={36} tone={isHealthy ? 'success' : 'muted'} />
+          <Icon icon={Users} size={36} tone={isSufficient ? 'success' : 'muted'} />
         )}
       </Panel>
       {warning !== undefined && <Notice tone="warning" message={warning} />}

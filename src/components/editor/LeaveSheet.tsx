@@ -19,8 +19,8 @@ export function LeaveSheet({ guard, isOnline, onSave, onDiscard }: LeaveSheetPro
   const { t } = useTranslation(['editor', 'common']);
   return (
     <Sheet
-      visible={guard.isAsking}
-      onClose={guard.stay}
+      visible={guard.isConfirming}
+      onClose={guard.cancelLeave}
       title={t('leave.title')}
       footer={
         <ActionGroup disabledReason={isOnline ? undefined : t('leave.offline')}>
@@ -29,17 +29,17 @@ export function LeaveSheet({ guard, isOnline, onSave, onDiscard }: LeaveSheetPro
             disabled={!isOnline}
             onPress={() => {
               // The sheet would cover the field or the toast that explains a failure.
-              guard.stay();
-              onSave(guard.leave);
+              guard.cancelLeave();
+              onSave(guard.confirmLeave);
             }}
           />
-          <Button variant="secondary" label={t('leave.finishLater')} onPress={guard.leave} />
+          <Button variant="secondary" label={t('leave.finishLater')} onPress={guard.confirmLeave} />
           <Button
             variant="dangerText"
             label={t('leave.discard')}
             onPress={() => {
               onDiscard();
-              guard.leave();
+              guard.confirmLeave();
             }}
           />
         </ActionGroup>

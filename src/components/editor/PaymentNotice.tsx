@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import type { PaymentOutcome } from '@/utils/editor/paymentOutcome';
+import type { PaymentOutcome } from '@/utils/paymentOutcome';
 
 interface PaymentNoticeProps {
   outcome: PaymentOutcome;
@@ -16,13 +16,13 @@ const TONES = { actionRequired: 'warning', pending: 'info', declined: 'danger', 
 export function PaymentNotice({ outcome, onView }: PaymentNoticeProps): ReactElement {
   const { t } = useTranslation('editor');
   const message = t(`funding.outcomes.${outcome}.message`);
-  const warnsOfEditing = onView !== undefined && outcome !== 'declined';
+  const showEditWarning = onView !== undefined && outcome !== 'declined';
   return (
     <Notice
       tone={TONES[outcome]}
       icon={outcome === 'pending' ? Clock : undefined}
       title={t(`funding.outcomes.${outcome}.title`)}
-      message={warnsOfEditing ? `${message} ${t('funding.editingCancels')}` : message}
+      message={showEditWarning ? `${message} ${t('funding.editingCancels')}` : message}
       action={onView && { label: t('funding.view'), onPress: onView }}
     />
   );

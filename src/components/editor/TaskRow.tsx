@@ -12,7 +12,7 @@ import { Panel } from '@/components/ui/Panel';
 import type { Task } from '@/services/api/generated/types.gen';
 import { sizes, spacing } from '@/theme/tokens';
 import { usePalette } from '@/theme/usePalette';
-import { describeTask } from '@/utils/editor/describeTask';
+import { summarizeTask } from '@/utils/editor/summarizeTask';
 
 interface TaskRowProps {
   task: Task;
@@ -35,7 +35,7 @@ export function TaskRow({
 }: TaskRowProps): ReactElement {
   const { t } = useTranslation(['editor', 'tasks']);
   const palette = usePalette();
-  const summary = [getTaskTypeLabel(task.type), ...describeTask(task)].join(' · ');
+  const summary = [getTaskTypeLabel(task.type), ...summarizeTask(task)].join(' · ');
   const moveActions = [
     ...(task.order > 0 ? [{ name: 'moveUp', label: t('tasks.moveUp') }] : []),
     ...(isLast ? [] : [{ name: 'moveDown', label: t('tasks.moveDown') }]),

@@ -10,7 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToast } from '@/components/ui/useToast';
 import type { TaskFormState } from '@/hooks/editor/useTaskForm';
-import type { TaskList } from '@/hooks/editor/useTaskList';
+import type { TaskListState } from '@/hooks/editor/useTaskList';
 import { editorLimits } from '@/utils/editor/editorLimits';
 import type { EditorTask } from '@/utils/editor/taskForm';
 import { playErrorHaptic } from '@/utils/haptics';
@@ -20,7 +20,7 @@ import { TaskFields } from './TaskFields';
 
 interface TaskSheetProps {
   taskForm: TaskFormState;
-  taskList: TaskList;
+  taskList: TaskListState;
 }
 
 export function TaskSheet({ taskForm, taskList }: TaskSheetProps): ReactElement | null {

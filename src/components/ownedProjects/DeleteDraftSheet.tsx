@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { ConfirmationProps } from '@/hooks/api/useConfirmedAction';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { formatCents } from '@/utils/formatNumber';
-import { hasOpenCharge } from '@/utils/editor/paymentOutcome';
+import { hasOpenCharge } from '@/utils/paymentOutcome';
 
 interface DeleteDraftSheetProps extends ConfirmationProps {
   project: OwnedProject;

@@ -55,7 +55,7 @@ export function PayoutAccountPanel({ earnings, onboarding }: PayoutAccountPanelP
           trailingIcon={ExternalLink}
           busy={onboarding.isStarting}
           disabled={offlineReason !== undefined}
-          onPress={onboarding.start}
+          onPress={onboarding.startOnboarding}
         />
       </ActionGroup>
     </Panel>

@@ -23,13 +23,13 @@ export function useAudienceEstimate(control: ProjectFormControl): AudienceEstima
     useWatch({ control, name: 'conditions' }),
   );
   const conditionsJson = JSON.stringify(conditions ?? null);
-  const [settledJson] = useDebounce(conditionsJson, TYPING_DEBOUNCE_MS);
+  const [debouncedJson] = useDebounce(conditionsJson, TYPING_DEBOUNCE_MS);
 
   const query = useQuery({
     queryKey: ['estimateAudience', conditions],
     queryFn: async ({ signal }) =>
       (await estimateAudience({ body: { conditions: conditions ?? [] }, signal })).data,
-    enabled: conditions !== undefined && settledJson === conditionsJson,
+    enabled: conditions !== undefined && debouncedJson === conditionsJson,
     gcTime: LIVE_QUERY_CACHE_MS,
   });
 

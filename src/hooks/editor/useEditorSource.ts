@@ -7,7 +7,7 @@ import { useCurrentUser } from '@/hooks/session/useCurrentUser';
 import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { createEditorDraftStore, type EditorDraftStore } from '@/stores/editorDrafts';
-import { hasOpenCharge } from '@/utils/editor/paymentOutcome';
+import { hasOpenCharge } from '@/utils/paymentOutcome';
 
 export interface EditorSource {
   /** Undefined until a new project is first saved. */

@@ -15,14 +15,14 @@ const pricingSchema = projectFormSchema.pick({ reward: true, slots: true });
 /** Asks the server for the total of the reward and slots as they are typed. */
 export function useFundingTotal(control: ProjectFormControl): FundingTotal {
   const [reward, slots] = useWatch({ control, name: ['reward', 'slots'] });
-  const [settledReward] = useDebounce(reward, TYPING_DEBOUNCE_MS);
-  const [settledSlots] = useDebounce(slots, TYPING_DEBOUNCE_MS);
-  const isSettled = settledReward === reward && settledSlots === slots;
+  const [debouncedReward] = useDebounce(reward, TYPING_DEBOUNCE_MS);
+  const [debouncedSlots] = useDebounce(slots, TYPING_DEBOUNCE_MS);
+  const isDebounceOver = debouncedReward === reward && debouncedSlots === slots;
   const pricing = pricingSchema.safeParse({ reward, slots }).data;
 
   const query = useQuery({
     ...getFundingQuoteOptions({ query: { rewardCents: pricing?.reward ?? 0, slots: pricing?.slots ?? 0 } }),
-    enabled: pricing !== undefined && isSettled,
+    enabled: pricing !== undefined && isDebounceOver,
     gcTime: LIVE_QUERY_CACHE_MS,
   });
 

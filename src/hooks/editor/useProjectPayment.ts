@@ -6,15 +6,15 @@ import { i18n } from '@/i18n/i18n';
 import { getRefusal } from '@/services/api/apiErrors';
 import { publishProject } from '@/services/api/generated/sdk.gen';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
-import { getPaymentOutcome, hasOpenCharge, type PaymentOutcome } from '@/utils/editor/paymentOutcome';
+import { getPaymentOutcome, hasOpenCharge, type PaymentOutcome } from '@/utils/paymentOutcome';
 
 interface ProjectPayment {
   outcome: PaymentOutcome | undefined;
   /** A failure that is not the payment's own, such as a draft that changed on another phone. */
   errorMessage: string | undefined;
   isPaying: boolean;
-  pay: () => void;
-  forgetAttempt: () => void;
+  startPayment: () => void;
+  resetAttempt: () => void;
 }
 
 /** Pays for the revision on screen. Paying again is safe: the server reuses that revision's open charge. */
@@ -35,21 +35,21 @@ export function useProjectPayment(project: OwnedProject): ProjectPayment {
 
   const refusal = getRefusal(payment.error);
   const refusalMessage = refusal?.code === 'PAYMENT_DECLINED' ? undefined : refusal?.message;
-  const hasNoReply = payment.isError && !refusal;
+  const hasNoResponse = payment.isError && !refusal;
 
   function getOutcome(): PaymentOutcome | undefined {
     if (refusal?.code === 'PAYMENT_DECLINED') return 'declined';
     const storedOutcome = getPaymentOutcome(project);
     // After a lost reply, a stored decline can belong to an earlier attempt.
-    return hasNoReply && !hasOpenCharge(project) ? 'unknown' : storedOutcome;
+    return hasNoResponse && !hasOpenCharge(project) ? 'unknown' : storedOutcome;
   }
 
   return {
     outcome: getOutcome(),
     errorMessage: checkout.isError ? i18n.t('editor:funding.browserFailed') : refusalMessage,
     isPaying: payment.isPending,
-    pay: () => payment.mutate(),
-    forgetAttempt: () => {
+    startPayment: () => payment.mutate(),
+    resetAttempt: () => {
       payment.reset();
       checkout.reset();
     },

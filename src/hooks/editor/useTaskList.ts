@@ -5,7 +5,7 @@ import { editorLimits } from '@/utils/editor/editorLimits';
 import type { ProjectFormControl } from '@/utils/editor/projectForm';
 import { toEditorTask, type EditorTask } from '@/utils/editor/taskForm';
 
-export interface TaskList {
+export interface TaskListState {
   /** Each task has an id of the form's own, which follows it when it moves. */
   tasks: Task[];
   isFull: boolean;
@@ -16,7 +16,7 @@ export interface TaskList {
   removeTask: (index: number) => void;
 }
 
-export function useTaskList(control: ProjectFormControl): TaskList {
+export function useTaskList(control: ProjectFormControl): TaskListState {
   const { fields, append, update, insert, move, remove } = useFieldArray({ control, name: 'tasks' });
 
   return {

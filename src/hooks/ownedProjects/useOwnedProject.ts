@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getOwnedProjectOptions } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
-import { hasOpenCharge } from '@/utils/editor/paymentOutcome';
+import { hasOpenCharge } from '@/utils/paymentOutcome';
 
 export const PAYMENT_POLL_INTERVAL_MS = 2000;
 

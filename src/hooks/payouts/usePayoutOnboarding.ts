@@ -7,7 +7,7 @@ import { getErrorMessage } from '@/services/api/apiErrors';
 import { startPayoutOnboarding } from '@/services/api/generated/sdk.gen';
 
 export interface PayoutOnboarding {
-  start: () => void;
+  startOnboarding: () => void;
   isStarting: boolean;
   errorMessage: string | undefined;
 }
@@ -28,5 +28,9 @@ export function usePayoutOnboarding(): PayoutOnboarding {
     return isAxiosError(error) ? getErrorMessage(error) : t('account.browserFailed');
   }
 
-  return { start: () => mutate(), isStarting: isPending, errorMessage: error ? describeError() : undefined };
+  return {
+    startOnboarding: () => mutate(),
+    isStarting: isPending,
+    errorMessage: error ? describeError() : undefined,
+  };
 }

@@ -13,8 +13,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useNotificationBell } from '@/hooks/notifications/useNotificationBell';
 import { useEarnings } from '@/hooks/payouts/useEarnings';
 import { usePayoutOnboarding } from '@/hooks/payouts/usePayoutOnboarding';
-
-import { PayoutList } from './PayoutList';
+import { PayoutList } from '@/screens/participant/earnings/PayoutList';
 
 export function EarningsScreen(): ReactElement {
   const { t } = useTranslation('common');

@@ -19,8 +19,8 @@ import { useLeaveGuard } from '@/hooks/editor/useLeaveGuard';
 import { useProjectForm } from '@/hooks/editor/useProjectForm';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { EDITOR_SECTIONS } from '@/utils/editor/editorSections';
-import { getPaymentOutcome } from '@/utils/editor/paymentOutcome';
 import { findPublishProblem } from '@/utils/editor/projectForm';
+import { getPaymentOutcome } from '@/utils/paymentOutcome';
 
 import { DraftSections } from './DraftSections';
 import { FundingSheet } from './FundingSheet';

@@ -24,12 +24,12 @@ interface FundingSheetProps {
 export function FundingSheet({ project, visible, onClose }: FundingSheetProps): ReactElement {
   const { t } = useTranslation('editor');
   const offlineReason = useOfflineReason();
-  const { outcome, errorMessage, isPaying, pay, forgetAttempt } = useProjectPayment(project);
+  const { outcome, errorMessage, isPaying, startPayment, resetAttempt } = useProjectPayment(project);
   const amount = formatCents(project.quote.totalCents);
 
   function closeSheet(): void {
     if (isPaying) return;
-    forgetAttempt();
+    resetAttempt();
     onClose();
   }
 
@@ -45,7 +45,7 @@ export function FundingSheet({ project, visible, onClose }: FundingSheetProps): 
             label={t(outcome ? `funding.outcomes.${outcome}.action` : 'funding.pay', { amount })}
             busy={isPaying}
             disabled={offlineReason !== undefined}
-            onPress={pay}
+            onPress={startPayment}
           />
         </ActionGroup>
       }

@@ -9,7 +9,7 @@ import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useRequestPushPermission } from '@/hooks/notifications/useRequestPushPermission';
 import { playSuccessHaptic } from '@/utils/haptics';
 
-/** Opens the project's page once it is published, whether a reply, a poll or a link brought the news. */
+/** Opens the project's page once it is published, whether a response, a poll or a deep link reports it. */
 export function usePublishedRedirect({ project }: EditorSource): void {
   const { t } = useTranslation('editor');
   const navigation = useRootNavigation();

@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { clearEditorDrafts } from '@/stores/editorDrafts';
 
-import { fillDetails, renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
-import { renderApp } from '../../../../test/renderApp';
-import { pressButton, typeInto, waitForRoute } from '../../../../test/screenActions';
+import { fillDetails, renderEditor, saveDraft, showSection } from '../../../test/editorActions';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton, typeInto, waitForRoute } from '../../../test/screenActions';
 
 describe('after a restart', () => {
   test('restores a new project', async () => {

@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { parseDeepLink } from '@/navigation/parseDeepLink';
 
-import { renderEditor, showSection } from '../../../../test/editorActions';
-import { pressButton, typeInto, waitForRoute } from '../../../../test/screenActions';
+import { renderEditor, showSection } from '../../../test/editorActions';
+import { pressButton, typeInto, waitForRoute } from '../../../test/screenActions';
 
 const PAY_BUTTON = 'Pay $21.00 and publish';
 

@@ -2,10 +2,10 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import * as locale from '@/utils/locale';
 
-import { FakeApi } from '../../../../dev/fake-api/FakeApi';
-import { fillDetails, renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
-import { renderApp } from '../../../../test/renderApp';
-import { pressButton, pressControl, typeInto, waitForRoute } from '../../../../test/screenActions';
+import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { fillDetails, renderEditor, saveDraft, showSection } from '../../../test/editorActions';
+import { renderApp } from '../../../test/renderApp';
+import { pressButton, pressControl, typeInto, waitForRoute } from '../../../test/screenActions';
 
 afterEach(() => jest.restoreAllMocks());
 

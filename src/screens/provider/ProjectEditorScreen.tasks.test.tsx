@@ -1,9 +1,9 @@
 import { fireEventAsync, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
-import * as taskSummary from '@/utils/editor/describeTask';
+import * as taskSummary from '@/utils/editor/summarizeTask';
 
-import { renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
-import { pressButton, pressControl, typeInto, waitForRoute } from '../../../../test/screenActions';
+import { renderEditor, saveDraft, showSection } from '../../../test/editorActions';
+import { pressButton, pressControl, typeInto, waitForRoute } from '../../../test/screenActions';
 
 const HUNDRED_PROMPTS = Array.from({ length: 100 }, (_, index) => `Question ${index + 1}`);
 
@@ -165,10 +165,10 @@ describe('with 100 tasks', () => {
     await renderTasks(HUNDRED_PROMPTS);
     await pressButton('Task 1: Question 1');
     // Each row calls it once in every render.
-    const describeTask = jest.spyOn(taskSummary, 'describeTask');
+    const summarizeTask = jest.spyOn(taskSummary, 'summarizeTask');
 
     await typeInto('Prompt', 'Edited');
 
-    expect(describeTask).not.toHaveBeenCalled();
+    expect(summarizeTask).not.toHaveBeenCalled();
   });
 });

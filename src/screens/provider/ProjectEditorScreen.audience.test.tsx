@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { FakeApi } from '../../../../dev/fake-api/FakeApi';
-import { renderEditor, saveDraft, showSection } from '../../../../test/editorActions';
-import { pressButton, pressControl, typeInto } from '../../../../test/screenActions';
+import { FakeApi } from '../../../dev/fake-api/FakeApi';
+import { renderEditor, saveDraft, showSection } from '../../../test/editorActions';
+import { pressButton, pressControl, typeInto } from '../../../test/screenActions';
 
 const AT_LEAST_40 = { field: 'age', operator: 'gte', value: ['40'] };
 const AT_MOST_30 = { field: 'age', operator: 'lte', value: ['30'] };

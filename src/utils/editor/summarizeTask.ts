@@ -12,7 +12,7 @@ function describeRange({ min, max }: EditorTask): string | undefined {
 }
 
 /** Returns the parts of a task's summary line, such as ["4 options", "Required"]. */
-export function describeTask(task: EditorTask): string[] {
+export function summarizeTask(task: EditorTask): string[] {
   const limitKind = LIMIT_KIND_BY_TYPE[task.type];
   const range = describeRange(task);
   return [
