@@ -7,7 +7,7 @@ import type { FakeOperationId, FakeRequest } from './operations';
 import { parseRequest } from './parseRequest';
 
 /** `droppedResponse` runs the operation before it fails. The other faults leave the data unchanged. */
-export type Fault = 'timeout' | 'unreachable' | 'droppedResponse' | ({ code: RefusalCode } & RefusalDetails);
+type Fault = 'timeout' | 'unreachable' | 'droppedResponse' | ({ code: RefusalCode } & RefusalDetails);
 
 /** Carries the app's requests to the fake's handlers, and makes them fail or wait on demand. */
 export class FakeNetwork {

@@ -29,16 +29,16 @@ export type ProjectOptions = Partial<Omit<ProjectRecord, 'tasks' | 'providerId'>
   tasks?: Partial<TaskDraftInput>[];
 };
 
-export type ApplicationOptions = Partial<Omit<ApplicationRecord, 'answers'>> & {
+type ApplicationOptions = Partial<Omit<ApplicationRecord, 'answers'>> & {
   project?: ProjectRecord;
   participant?: User;
   /** Values in task order. Null skips a task. */
   answers?: (AnswerValue | null)[];
 };
 
-export type PayoutOptions = Partial<Payout> & { participant: User; project?: ProjectRecord };
+type PayoutOptions = Partial<Payout> & { participant: User; project?: ProjectRecord };
 
-export type NotificationOptions = Partial<NotificationRecord> & {
+type NotificationOptions = Partial<NotificationRecord> & {
   user: User;
   type: NotificationType;
   project?: ProjectRecord;

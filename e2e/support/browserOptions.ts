@@ -8,7 +8,7 @@ const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 // Expo's types declare the values of process.env as `any`.
 const variables: Record<string, string | undefined> = process.env;
 
-export function findChromium(): string {
+function findChromium(): string {
   const candidates = (variables.PATH ?? '')
     .split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)));

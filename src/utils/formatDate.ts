@@ -7,7 +7,7 @@ import { i18n } from '@/i18n/i18n';
 import { DISPLAY_LOCALE } from './locale';
 
 /** A Date, epoch milliseconds, an ISO timestamp, or a calendar date such as "2027-01-24". */
-export type DateInput = Date | number | string;
+type DateInput = Date | number | string;
 
 const HALF_YEAR_DAY_COUNT = 182;
 const RELATIVE_DAY_KEYS = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([

@@ -1,7 +1,7 @@
 import type { ApplicationState, ProjectDetail, ProjectSummary } from '@/services/api/generated/types.gen';
 
 /** A project's status for the viewer, which decides Project Detail's primary action. */
-export type ViewerStatus = 'own' | ApplicationState | 'full' | 'closed' | 'open';
+type ViewerStatus = 'own' | ApplicationState | 'full' | 'closed' | 'open';
 
 export function getViewerStatus(project: ProjectSummary | ProjectDetail): ViewerStatus {
   if (project.isOwn) return 'own';

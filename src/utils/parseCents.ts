@@ -4,9 +4,9 @@ import { formatCentsInput } from './formatNumber';
 import { getDecimalSeparator } from './locale';
 import { splitDecimal } from './splitDecimal';
 
-export type AmountErrorReason = 'empty' | 'malformed' | 'fractionalCents' | 'tooLarge';
+type AmountErrorReason = 'empty' | 'malformed' | 'fractionalCents' | 'tooLarge';
 
-export type ParsedCents = { ok: true; cents: number } | { ok: false; reason: AmountErrorReason };
+type ParsedCents = { ok: true; cents: number } | { ok: false; reason: AmountErrorReason };
 
 const CURRENCY_PATTERN = /^(?:US\$|USD|\$)|(?:US\$|USD|\$)$/gi;
 

@@ -1,7 +1,7 @@
 import { getDecimalSeparator } from './locale';
 import { splitDecimal } from './splitDecimal';
 
-export type ParsedNumber =
+type ParsedNumber =
   { ok: true; value: number } | { ok: false; reason: 'empty' | 'malformed' | 'tooManyDigits' };
 
 // A double holds any 15 decimal digits exactly; more would be stored as a different number.

@@ -1,6 +1,6 @@
 import type { DecimalSeparator } from './locale';
 
-export interface DecimalParts {
+interface DecimalParts {
   isNegative: boolean;
   integerDigits: string;
   fractionDigits: string;

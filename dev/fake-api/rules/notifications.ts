@@ -10,7 +10,7 @@ import {
 } from '../database';
 import { getById } from '../queries';
 
-export interface NotificationEvent {
+interface NotificationEvent {
   type: NotificationType;
   userId: string;
   projectId: string;

@@ -9,7 +9,7 @@ import { BirthYearForm } from './BirthYearForm';
 import { ChoiceForm } from './ChoiceForm';
 import { type AttributeName, formatAttribute, type ProfileAttributes } from './profileAttributes';
 
-export interface AttributeSheetProps extends SaveState {
+interface AttributeSheetProps extends SaveState {
   /** The attribute to edit, or null while the sheet is closed. */
   name: AttributeName | null;
   attributes: ProfileAttributes;

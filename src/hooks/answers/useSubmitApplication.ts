@@ -7,7 +7,7 @@ import { recordSaveResults } from '@/stores/answers/answerDrafts';
 import type { AnswerDraft } from './useAnswerDraft';
 import { useStoreApplication } from './useStoreApplication';
 
-export interface ApplicationSubmission {
+interface ApplicationSubmission {
   submitDraft: (draft: AnswerDraft) => void;
   isPending: boolean;
   /** True after any attempt. One whose response was lost may have succeeded. */

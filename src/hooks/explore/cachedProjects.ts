@@ -3,7 +3,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { searchProjectsInfiniteQueryKey } from '@/services/api/generated/@tanstack/react-query.gen';
 import type { ProjectPage, ProjectSummary } from '@/services/api/generated/types.gen';
 
-export interface SavedProjects {
+interface SavedProjects {
   projects: ProjectSummary[];
   /** When the oldest of them was fetched, in epoch milliseconds. */
   savedAt: number;

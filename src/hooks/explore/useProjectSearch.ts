@@ -10,7 +10,7 @@ import { searchSavedProjects, toFilterQuery, type ProjectFilters } from '@/utils
 import { getSavedProjects } from './cachedProjects';
 import { TRANSIENT_GC_TIME_MS, useProjectCount } from './useProjectCount';
 
-export interface ProjectSearch {
+interface ProjectSearch {
   query: PagedQuery<ProjectPage>['query'];
   /** Undefined until there is something to show. */
   projects: ProjectSummary[] | undefined;

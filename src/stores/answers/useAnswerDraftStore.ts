@@ -16,7 +16,7 @@ export interface AnswerDrafts {
   answers: Readonly<Record<string, DraftAnswers>>;
 }
 
-export interface AnswerDraftState extends AnswerDrafts {
+interface AnswerDraftState extends AnswerDrafts {
   /** The account whose drafts are in memory. */
   userId: string | null;
   hasStorageError: boolean;

@@ -15,7 +15,7 @@ export interface AnswerProblem {
   message: string;
 }
 
-export interface CheckedAnswer {
+interface CheckedAnswer {
   /** The answer as the server stores it. Null when there is none, or the input is not readable. */
   value: AnswerValue | null;
   problem?: AnswerProblem;

@@ -13,7 +13,7 @@ import { createTextSchema, getIntegerErrorMessage, parseInteger } from './fieldS
 export type EditorTask = Omit<Task, 'id' | 'order'>;
 
 /** What a task's `min` and `max` bound. */
-export type LimitKind = 'value' | 'length' | 'selections';
+type LimitKind = 'value' | 'length' | 'selections';
 
 export const TASK_TYPES = zTaskType.options;
 
