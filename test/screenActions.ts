@@ -1,4 +1,5 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { focusManager } from '@tanstack/react-query';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 // Each action waits for its element, and then for the promises and renders that it causes.
 
@@ -12,6 +13,12 @@ export function pressButton(name) {
 
 export async function typeInto(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Sends the app to the background and brings it back, which refetches what is on screen. */
+export async function returnToApp() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
 }
 
 export function waitForRoute(app, name) {

@@ -16,8 +16,10 @@ interface SubmissionSelection {
 
 export function useSubmissionSelection(submissions: readonly SubmissionSummary[]): SubmissionSelection {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isSelecting = selectedIds !== null && submissions.length > 0;
-  useAndroidBackHandler(endSelection, { enabled: isSelecting });
+  // An emptied queue ends selection mode, which would otherwise return with the next submission.
+  if (selectedIds !== null && submissions.length === 0) setSelectedIds(null);
+
+  useAndroidBackHandler(endSelection, { enabled: selectedIds !== null });
 
   function endSelection(): void {
     setSelectedIds(null);
@@ -32,7 +34,7 @@ export function useSubmissionSelection(submissions: readonly SubmissionSummary[]
   }
 
   return {
-    selectedIds: isSelecting ? selectedIds : null,
+    selectedIds,
     selectedSubmissions: submissions.filter(({ id }) => selectedIds?.has(id)),
     startSelection: () => setSelectedIds(new Set()),
     endSelection,

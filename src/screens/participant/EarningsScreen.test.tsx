@@ -1,10 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { subWeeks } from 'date-fns/subWeeks';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/screenActions';
+import { pressButton, returnToApp } from '../../../test/screenActions';
 
 const RETRY_BUTTON = { name: 'Retry the payout for How you get to work' };
 
@@ -86,9 +85,8 @@ describe('payout account', () => {
     await renderEarnings(api, participant);
     await findPayout('$2.00, Pending');
 
-    await act(async () => focusManager.setFocused(false));
     api.activatePayoutAccount(participant);
-    await act(async () => focusManager.setFocused(true));
+    await returnToApp();
 
     expect(await findPayout('$2.00, Paid')).toBeOnTheScreen();
   });

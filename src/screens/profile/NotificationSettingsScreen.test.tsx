@@ -1,10 +1,9 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { createTestDevice } from '../../../test/createTestDevice';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, pressControl, waitForTextRemoval } from '../../../test/screenActions';
+import { pressButton, pressControl, returnToApp, waitForTextRemoval } from '../../../test/screenActions';
 
 async function renderSettings({ permission = 'granted', pushEnabled = true } = {}) {
   const api = new FakeApi();
@@ -61,9 +60,8 @@ test("removes the warning after permission is granted in the system's settings",
   const { push } = await renderSettings({ permission: 'denied' });
   await screen.findByText('Blocked on this phone');
 
-  await act(async () => focusManager.setFocused(false));
   push.getPermission.mockResolvedValue('granted');
-  await act(async () => focusManager.setFocused(true));
+  await returnToApp();
 
   await waitForTextRemoval('Blocked on this phone');
 });

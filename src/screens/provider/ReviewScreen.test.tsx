@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, pressControl, waitForTextRemoval } from '../../../test/screenActions';
+import { pressButton, pressControl, returnToApp, waitForTextRemoval } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -164,6 +164,21 @@ describe('bulk approval', () => {
     await pressButton('Approve');
 
     expect(await screen.findByText('Approved 1 submission for $1.50.')).toBeOnTheScreen();
+  });
+
+  test('does not resume a selection after the queue has emptied', async () => {
+    const project = api.addProject({ provider });
+    const submission = addSubmission(project, 'AAAAAA');
+    await renderQueue();
+    await selectSubmissions(['AAAAAA']);
+    api.approveApplication(submission);
+    await returnToApp();
+    await screen.findByText('You’re all caught up.');
+
+    addSubmission(project, 'BBBBBB');
+    await returnToApp();
+
+    expect(await screen.findByRole('button', { name: 'Select' })).toBeOnTheScreen();
   });
 
   test('is disabled offline', async () => {
