@@ -17,6 +17,7 @@ interface FileExport {
   exportFile: (kind: ExportKind) => void;
   pendingKind: ExportKind | undefined;
   errorMessage: string | undefined;
+  clearError: () => void;
 }
 
 /** Decoding the response can drop the mark, without which Excel does not read the file as UTF-8. */
@@ -28,7 +29,7 @@ function restoreByteOrderMark(text: string): string {
 export function useExportFile(projectId: string): FileExport {
   const { t } = useTranslation('results');
   const { shareFile } = useDeviceServices();
-  const { mutate, isPending, variables, error } = useMutation({
+  const { mutate, isPending, variables, error, reset } = useMutation({
     mutationFn: async (kind: ExportKind) => {
       const { data } = await EXPORT_OPERATIONS[kind]({ path: { id: projectId }, timeout: EXPORT_TIMEOUT_MS });
       await shareFile({ fileName: `${kind}.csv`, mimeType: 'text/csv', content: restoreByteOrderMark(data) });
@@ -43,5 +44,8 @@ export function useExportFile(projectId: string): FileExport {
     exportFile: mutate,
     pendingKind: isPending ? variables : undefined,
     errorMessage: error ? getFailureMessage() : undefined,
+    clearError: () => {
+      if (error) reset();
+    },
   };
 }

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, pressControl } from '../../../test/screenActions';
+import { pressButton, pressControl, waitForTextRemoval } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -100,6 +100,20 @@ describe('export', () => {
     await exportFile('results.csv');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/can’t reach Tuppence/);
+  });
+
+  test('reopens without the message of an earlier failure', async () => {
+    await renderResults({ type: 'rating' }, [5]);
+    api.network.failNextRequest('exportResults', 'unreachable');
+    await exportFile('results.csv');
+    await screen.findByRole('alert');
+    await pressButton('Close');
+    await waitForTextRemoval('results.csv');
+
+    await pressButton('Export CSV');
+
+    await screen.findByText('results.csv');
+    expect(screen.queryByRole('alert')).toBeNull();
   });
 
   test('says when the phone cannot store the file', async () => {

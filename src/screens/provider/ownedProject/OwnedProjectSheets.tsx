@@ -59,7 +59,10 @@ export function OwnedProjectSheets({
       <DeleteDraftSheet {...deletion.sheetProps} project={project} />
       <ExportSheet
         visible={openSheet === 'export'}
-        onClose={onClose}
+        onClose={() => {
+          fileExport.clearError();
+          onClose();
+        }}
         onExport={fileExport.exportFile}
         pendingKind={fileExport.pendingKind}
         error={fileExport.errorMessage}
