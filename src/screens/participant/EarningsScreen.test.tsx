@@ -44,13 +44,21 @@ describe('totals', () => {
     expect(columns[4]).toHaveAccessibleName(/: \$123\.45$/);
   });
 
-  test('shows an error instead of zero when the totals fail, and loads them on retry', async () => {
+  test('shows an error instead of zero when the totals fail', async () => {
     const { api, participant } = createParticipant('active');
     api.addPayout({ participant });
     api.network.failRequests('getEarnings', 'timeout');
     await renderEarnings(api, participant);
     await screen.findByText('That took too long');
     expect(screen.queryByText('$0.00')).toBeNull();
+  });
+
+  test('loads the totals on retry', async () => {
+    const { api, participant } = createParticipant('active');
+    api.addPayout({ participant });
+    api.network.failRequests('getEarnings', 'timeout');
+    await renderEarnings(api, participant);
+    await screen.findByText('That took too long');
 
     api.network.clearFault('getEarnings');
     await pressButton('Try again');
@@ -69,14 +77,22 @@ describe('payout account', () => {
     expect(await screen.findByText('$2.00 is waiting for you')).toBeOnTheScreen();
   });
 
-  test('opens onboarding in the system browser, and shows the account as pending', async () => {
+  test('opens onboarding in the system browser', async () => {
     const { api, participant } = createParticipant('none');
     const { device } = await renderEarnings(api, participant);
 
     await pressButton('Set up payouts');
 
-    expect(await screen.findByText('Payout account pending')).toBeOnTheScreen();
     expect(device.openUrl).toHaveBeenCalledWith('https://payments.example/onboarding');
+  });
+
+  test('shows the account as pending once onboarding has started', async () => {
+    const { api, participant } = createParticipant('none');
+    await renderEarnings(api, participant);
+
+    await pressButton('Set up payouts');
+
+    expect(await screen.findByText('Payout account pending')).toBeOnTheScreen();
   });
 
   test('shows the payout as paid when the user returns from onboarding', async () => {

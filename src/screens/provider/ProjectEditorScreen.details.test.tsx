@@ -64,13 +64,19 @@ describe('reward', () => {
     expect(screen.getByText('That pays $8.00/hr.')).toBeOnTheScreen();
   });
 
-  test('warns below $8 an hour without blocking Save', async () => {
+  test('warns below $8 an hour', async () => {
+    await renderEditor();
+    await fillDetails({ reward: '0.50' });
+
+    expect(screen.getByText(/\$5\.00\/hr\. Projects under \$8 an hour/)).toBeOnTheScreen();
+  });
+
+  test('saves a reward below $8 an hour', async () => {
     const { getSavedDraft } = await renderEditor();
     await fillDetails({ reward: '0.50' });
 
     await saveDraft();
 
-    expect(screen.getByText(/\$5\.00\/hr\. Projects under \$8 an hour/)).toBeOnTheScreen();
     expect(getSavedDraft().rewardCents).toBe(50);
   });
 });

@@ -62,11 +62,17 @@ describe('queue', () => {
     expect(await screen.findByText('Profile changed')).toBeOnTheScreen();
   });
 
-  test('warns of an automatic approval that is near', async () => {
+  test('shows the days left until automatic approval', async () => {
     addSubmission(api.addProject({ provider }), 'AAAAAA', { submittedAt: getPastTimestamp({ days: 13 }) });
     await renderQueue();
 
     expect(await screen.findByText('1 day left')).toBeOnTheScreen();
+  });
+
+  test('warns of an automatic approval that is near', async () => {
+    addSubmission(api.addProject({ provider }), 'AAAAAA', { submittedAt: getPastTimestamp({ days: 13 }) });
+    await renderQueue();
+
     expect(await screen.findByText(/1 submission will be approved automatically/)).toBeOnTheScreen();
   });
 
