@@ -1,15 +1,12 @@
 import { getProject, listApplications } from '@/services/api/generated/sdk.gen';
 
 import { findAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { signInThroughScreens } from './support/signInThroughScreens';
 
 const LIVES_IN_US = { field: 'country', operator: 'in', value: ['US'] };
 const FIRST_TASK_PROMPT = 'What do you drink after lunch?';
-
-function pressButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true }).click();
-}
 
 async function chooseMenuAction(page, name) {
   await pressButton(page, 'Project options');
@@ -136,7 +133,7 @@ test('hiding a provider removes their projects from Explore', async ({ page, api
   await expect(page.getByText('No open projects match.')).toBeVisible();
 });
 
-test('Project Detail has no accessibility violation', async ({ page, api, openApp }) => {
+test('Project Detail has no serious accessibility finding', async ({ page, api, openApp }) => {
   const project = await api.publishProject(await api.createProvider(), { conditions: [LIVES_IN_US] });
   await openApp(await api.createParticipant(), { path: `/projects/${project.id}` });
   await expect(page.getByText('Who can take part')).toBeVisible();

@@ -1,5 +1,6 @@
 import { findAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { approveOpenSubmission } from './support/review';
 
 const PROJECT_TITLE = 'Caffeine and afternoon focus';
 
@@ -12,8 +13,7 @@ async function createSubmission(api, { hasPayoutAccount }) {
 
 async function approveInReview(page, { participantCode }) {
   await page.getByRole('button', { name: `Participant ${participantCode}` }).click();
-  await page.getByRole('button', { name: 'Approve and pay $2.00' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Approve', exact: true }).click();
+  await approveOpenSubmission(page);
   await expect(page.getByText('You’re all caught up.')).toBeVisible();
 }
 

@@ -1,4 +1,5 @@
 import { findAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { goOffline } from './support/network';
 
@@ -71,7 +72,7 @@ test('filters and sort survive a restart', async ({ page, api, openApp }) => {
   });
   await openApp(await api.createParticipant());
   await searchFor(page, 'kayak');
-  await page.getByRole('button', { name: 'Filters', exact: true }).click();
+  await pressButton(page, 'Filters');
   await page.getByRole('switch', { name: 'Eligible only' }).click();
   await page.getByRole('radio', { name: '$5', exact: true }).click();
   await page.getByRole('radio', { name: 'Highest reward' }).click();
@@ -110,13 +111,19 @@ test('a cold start without a connection shows the saved projects', async ({ page
   await expect(getRows(page, 'Tunnel commutes')).toBeVisible();
 });
 
-test('Explore and its filters have no accessibility violation', async ({ page, api, openApp }) => {
+test('Explore has no serious accessibility finding', async ({ page, api, openApp }) => {
   await api.publishProject(await api.createProvider(), { title: 'Screen reader habits' });
   await openApp(await api.createParticipant());
   await expect(getRows(page, 'Screen reader habits')).toBeVisible();
   expect(await findAccessibilityViolations(page)).toEqual([]);
+});
 
-  await page.getByRole('button', { name: 'Filters', exact: true }).click();
+test('the filter sheet has no serious accessibility finding', async ({ page, api, openApp }) => {
+  await api.publishProject(await api.createProvider(), { title: 'Screen reader habits' });
+  await openApp(await api.createParticipant());
+  await expect(getRows(page, 'Screen reader habits')).toBeVisible();
+
+  await pressButton(page, 'Filters');
   await page.getByRole('switch', { name: 'Eligible only' }).click();
 
   expect(await findAccessibilityViolations(page)).toEqual([]);

@@ -1,6 +1,7 @@
+import { getButton, pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 
-test('a rejection notification opens the reason, and is read afterwards', async ({ page, api, openApp }) => {
+test('a rejection notification opens the reason', async ({ page, api, openApp }) => {
   const [provider, participant] = await Promise.all([api.createProvider(), api.createParticipant()]);
   const application = await api.completeProject(participant, await api.publishProject(provider));
   await api.rejectApplication(provider, application, 'The answers were about a different drink.');
@@ -10,7 +11,19 @@ test('a rejection notification opens the reason, and is read afterwards', async 
   await page.getByRole('button', { name: 'Unread: Your submission was rejected' }).click();
 
   await expect(page.getByText('The answers were about a different drink.')).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+});
+
+test('an opened notification is read afterwards', async ({ page, api, openApp }) => {
+  const [provider, participant] = await Promise.all([api.createProvider(), api.createParticipant()]);
+  const application = await api.completeProject(participant, await api.publishProject(provider));
+  await api.rejectApplication(provider, application, 'The answers were about a different drink.');
+  await openApp(participant);
+
+  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await page.getByRole('button', { name: 'Unread: Your submission was rejected' }).click();
+
+  await page.getByText('The answers were about a different drink.').waitFor();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('button', { name: /^Your submission was rejected/ })).toBeVisible();
 });
 
@@ -27,7 +40,7 @@ test('a submission notification switches a participant to the provider role', as
   await page.getByRole('button', { name: 'Unread: New submission' }).click();
 
   await expect(page.getByRole('button', { name: 'Approve and pay $2.00' })).toBeVisible();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Review' })).toBeVisible();
 });
 
@@ -40,9 +53,9 @@ test('marking all as read clears the bell', async ({ page, api, openApp }) => {
 
   await page.getByRole('button', { name: 'Notifications, 2 unread' }).click();
   await page.getByRole('button', { name: 'Mark all as read' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+  await expect(getButton(page, 'Notifications')).toBeVisible();
 });
 
 test('a notification setting follows the account to another phone', async ({
@@ -52,7 +65,7 @@ test('a notification setting follows the account to another phone', async ({
   openAppOnOtherPhone,
 }) => {
   async function openEmailSetting(phone) {
-    await phone.getByRole('button', { name: 'Notifications', exact: true }).click();
+    await pressButton(phone, 'Notifications');
     await phone.getByRole('button', { name: 'Notification settings' }).click();
     return phone.getByRole('switch', { name: 'Email for each new submission' });
   }

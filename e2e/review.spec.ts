@@ -1,7 +1,9 @@
 import { getEarnings } from '@/services/api/generated/sdk.gen';
 
 import { findAccessibilityViolations } from './support/accessibility';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
+import { openOldestSubmission, confirmApproval, approveOpenSubmission } from './support/review';
 
 async function createQueue(api, submissionCount) {
   const provider = await api.createProvider();
@@ -20,17 +22,6 @@ async function getApprovedCents({ client }) {
   return data.approvedCents;
 }
 
-async function openOldestSubmission(page) {
-  await page
-    .getByRole('button', { name: /^Participant / })
-    .first()
-    .click();
-}
-
-async function confirmApproval(page) {
-  await page.getByRole('dialog').getByRole('button', { name: 'Approve', exact: true }).click();
-}
-
 test('acceptance check 10: a rejection needs a reason, which the participant sees in My Work', async ({
   page,
   api,
@@ -40,7 +31,7 @@ test('acceptance check 10: a rejection needs a reason, which the participant see
   const { provider, participants } = await createQueue(api, 1);
   await openApp(provider, { path: '/review' });
   await openOldestSubmission(page);
-  await page.getByRole('button', { name: 'Reject', exact: true }).click();
+  await pressButton(page, 'Reject');
 
   await page.getByRole('button', { name: 'Reject submission' }).click();
   await expect(page.getByText('Give a reason, so the participant knows what went wrong.')).toBeVisible();
@@ -59,8 +50,7 @@ test('approving a submission opens the next one', async ({ page, api, openApp })
   await openOldestSubmission(page);
   await expect(page.getByText('Answer 1')).toBeVisible();
 
-  await page.getByRole('button', { name: 'Approve and pay $2.00' }).click();
-  await confirmApproval(page);
+  await approveOpenSubmission(page);
 
   await expect(page.getByText('Answer 2')).toBeVisible();
 });

@@ -1,10 +1,11 @@
 import { getApplication, signOut } from '@/services/api/generated/sdk.gen';
 
 import { findAccessibilityViolations } from './support/accessibility';
+import { getButton, pressButton } from './support/buttons';
 import { expect, test as baseTest } from './support/fixtures';
 import { dropResponses, goOffline } from './support/network';
 import { signInThroughScreens } from './support/signInThroughScreens';
-import { continueApplication, getAnswerField, getButton, SLEEP_TASKS } from './support/taskRunner';
+import { continueApplication, getAnswerField, SLEEP_TASKS } from './support/taskRunner';
 
 const MY_WORK = { path: '/applications' };
 
@@ -43,9 +44,9 @@ test('acceptance check 6: an empty required task is marked and disables Submit',
 }) => {
   await startTasks(createTextTasks(2));
 
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await getAnswerField(page).fill('bus');
-  await getButton(page, 'Review answers').click();
+  await pressButton(page, 'Review answers');
 
   await expect(getButton(page, 'Submit')).toBeDisabled();
   await expect(getButton(page, 'Answer required 1. Question 1')).toBeVisible();
@@ -57,7 +58,7 @@ test('acceptance check 7: an answer given offline is present and synced after re
 }) => {
   const { getServerValues } = await startTasks(createTextTasks(2));
   await getAnswerField(page).fill('train');
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await expect.poll(getServerValues).toEqual(['train', null]);
   const appUrl = page.url();
   const goOnline = await goOffline(page);
@@ -77,19 +78,19 @@ test('submits an answer of each of the six types', async ({ page, startTasks }) 
   const { getServerValues } = await startTasks(SLEEP_TASKS);
 
   await getAnswerField(page).fill('7.5');
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await page.getByRole('radio', { name: 'Within 30 minutes of bed' }).click();
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await page.getByRole('checkbox', { name: 'E-reader' }).click();
   await page.getByRole('checkbox', { name: 'Phone' }).click();
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await page.getByRole('radio', { name: '4 of 5' }).click();
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await getAnswerField(page).fill('👍'.repeat(200));
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await getAnswerField(page).fill('First line\nSecond line');
-  await getButton(page, 'Review answers').click();
-  await getButton(page, 'Submit').click();
+  await pressButton(page, 'Review answers');
+  await pressButton(page, 'Submit');
 
   await expect(page.getByRole('dialog', { name: 'Submitted. Thank you!' })).toBeVisible();
   expect(await getServerValues()).toEqual([
@@ -124,7 +125,7 @@ test('answers queued under an expired token sync after signing in again', async 
   const { participant, getServerValues } = await startTasks(createTextTasks(2));
   const goOnline = await goOffline(page);
   await getAnswerField(page).fill('bus');
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await getAnswerField(page).fill('train');
   await signOut({ client: participant.client });
 
@@ -146,7 +147,7 @@ test('a second phone resumes from the synced answers', async ({
 
   const otherPhone = await openAppOnOtherPhone(await api.signIn(participant.email), MY_WORK);
   await continueApplication(otherPhone);
-  await getButton(otherPhone, 'Back').click();
+  await pressButton(otherPhone, 'Back');
 
   await expect(getAnswerField(otherPhone)).toHaveValue('bus');
 });
@@ -164,7 +165,7 @@ test('a phone whose clock is a day behind can change an answer', async ({
   await otherPhone.clock.setSystemTime(Date.now() - 86_400_000);
 
   await continueApplication(otherPhone);
-  await getButton(otherPhone, 'Back').click();
+  await pressButton(otherPhone, 'Back');
   await getAnswerField(otherPhone).fill('train');
 
   await expect.poll(getServerValues).toEqual(['train', null]);
@@ -173,10 +174,10 @@ test('a phone whose clock is a day behind can change an answer', async ({
 test('a Submit whose response is lost ends in the confirmation', async ({ page, startTasks }) => {
   await startTasks(createTextTasks(1));
   await getAnswerField(page).fill('bus');
-  await getButton(page, 'Review answers').click();
+  await pressButton(page, 'Review answers');
   await dropResponses(page, '/applications/*/submit');
 
-  await getButton(page, 'Submit').click();
+  await pressButton(page, 'Submit');
 
   await expect(page.getByRole('dialog', { name: 'Submitted. Thank you!' })).toBeVisible();
 });
@@ -186,7 +187,7 @@ test('no page of the Task Runner has a serious accessibility finding', async ({ 
   const violations = await findAccessibilityViolations(page);
 
   for (const label of [...Array(SLEEP_TASKS.length - 1).fill('Next'), 'Review answers']) {
-    await getButton(page, label).click();
+    await pressButton(page, label);
     violations.push(...(await findAccessibilityViolations(page)));
   }
 

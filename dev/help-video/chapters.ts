@@ -1,8 +1,9 @@
 import { approveApplication, listApplications } from '@/services/api/generated/sdk.gen';
 
+import { getButton } from '../../e2e/support/buttons';
 import type { TestUser } from '../../e2e/support/MarketplaceApi';
 import { ProjectEditorPage } from '../../e2e/support/ProjectEditorPage';
-import { getAnswerField, getButton } from '../../e2e/support/taskRunner';
+import { getAnswerField } from '../../e2e/support/taskRunner';
 import type { VideoRecorder } from './VideoRecorder';
 
 /** Starts on Explore. `provider` owns the seeded project that `participant` completes. */

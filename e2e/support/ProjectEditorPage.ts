@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './buttons';
+
 interface Details {
   title?: string;
   reward?: string;
@@ -15,7 +17,7 @@ export class ProjectEditorPage {
   }
 
   getButton(name: string | RegExp): Locator {
-    return this.page.getByRole('button', { name, exact: true });
+    return getButton(this.page, name);
   }
 
   getTaskRows(): Locator {

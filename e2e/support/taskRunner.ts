@@ -31,10 +31,6 @@ export function getAnswerField(page: Page): Locator {
   return page.getByRole('textbox', { name: 'Your answer' });
 }
 
-export function getButton(page: Page, name: string): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
 /** Opens the first in-progress application of My Work. */
 export async function continueApplication(page: Page): Promise<void> {
   await page

@@ -1,8 +1,9 @@
 import { listApplications } from '@/services/api/generated/sdk.gen';
 import { zApplicationState } from '@/services/api/generated/zod.gen';
 
+import { getButton } from '../../../e2e/support/buttons';
 import { goOffline, stallRequests, timeOutRequests } from '../../../e2e/support/network';
-import { getButton, SLEEP_TASKS } from '../../../e2e/support/taskRunner';
+import { SLEEP_TASKS } from '../../../e2e/support/taskRunner';
 import { expect, scene } from '../scene';
 
 const MY_WORK = { path: '/applications' };

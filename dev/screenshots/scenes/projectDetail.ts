@@ -1,11 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../../../e2e/support/buttons';
 import { failRequests, goOffline, stallRequests } from '../../../e2e/support/network';
 import { expect, scene } from '../scene';
-
-async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openProject(page: Page, title: string): Promise<void> {
   await page.getByRole('searchbox', { name: 'Search projects' }).fill(title);

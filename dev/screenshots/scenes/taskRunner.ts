@@ -1,9 +1,10 @@
 import { saveAnswers, updateProfile, withdrawApplication } from '@/services/api/generated/sdk.gen';
 import type { Application, ProjectDraftInput } from '@/services/api/generated/types.gen';
 
+import { getButton } from '../../../e2e/support/buttons';
 import type { TestUser } from '../../../e2e/support/MarketplaceApi';
 import { goOffline, stallRequests, timeOutRequests } from '../../../e2e/support/network';
-import { continueApplication, getAnswerField, getButton, SLEEP_TASKS } from '../../../e2e/support/taskRunner';
+import { continueApplication, getAnswerField, SLEEP_TASKS } from '../../../e2e/support/taskRunner';
 import { expect, scene as baseScene } from '../scene';
 
 type StartProject = (

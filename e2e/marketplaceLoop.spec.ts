@@ -1,10 +1,12 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { ProjectEditorPage } from './support/ProjectEditorPage';
+import { openOldestSubmission, approveOpenSubmission } from './support/review';
 import { createEmailAddress } from './support/sampleData';
 import { signInThroughScreens } from './support/signInThroughScreens';
-import { getAnswerField, getButton } from './support/taskRunner';
+import { getAnswerField } from './support/taskRunner';
 
 const PROJECT_TITLE = 'Bicycle parking at stations';
 
@@ -39,7 +41,7 @@ test('two new accounts go from a funded project to a paid reward', async ({
     await editor.addTask('Short text', 'What would make parking easier?');
     await editor.startPublishing();
     const checkout = await editor.openCheckout();
-    await getButton(checkout, 'Pay $21.00').click();
+    await pressButton(checkout, 'Pay $21.00');
     await checkout.close();
     await expect(providerPage.getByText('Your project is published.')).toBeVisible();
   });
@@ -47,10 +49,10 @@ test('two new accounts go from a funded project to a paid reward', async ({
   await test.step('the participant signs up and sets up payouts', async () => {
     await signInThroughScreens(participantPage, mailbox, createEmailAddress());
     await chooseRole(participantPage, /^Participant/, 'Maya Okafor');
-    await getButton(participantPage, 'Skip for now').click();
+    await pressButton(participantPage, 'Skip for now');
     await participantPage.getByRole('tab', { name: 'Earnings' }).click();
-    await getButton(participantPage, 'Set up payouts').click();
-    await getButton(participantPage, 'Use this account').click();
+    await pressButton(participantPage, 'Set up payouts');
+    await pressButton(participantPage, 'Use this account');
     await participantPage.waitForURL('**/open/earnings');
     await participantPage.goto('/');
   });
@@ -58,21 +60,20 @@ test('two new accounts go from a funded project to a paid reward', async ({
   await test.step('the participant finds and completes the project', async () => {
     await participantPage.getByRole('searchbox').fill('bicycle park');
     await participantPage.getByRole('button', { name: PROJECT_TITLE }).click();
-    await getButton(participantPage, 'Apply').click();
+    await pressButton(participantPage, 'Apply');
     await participantPage.getByRole('radio', { name: 'Yes' }).click();
-    await getButton(participantPage, 'Next').click();
+    await pressButton(participantPage, 'Next');
     await getAnswerField(participantPage).fill('A roof over the racks');
-    await getButton(participantPage, 'Review answers').click();
-    await getButton(participantPage, 'Submit').click();
-    await getButton(participantPage, 'Done').click();
+    await pressButton(participantPage, 'Review answers');
+    await pressButton(participantPage, 'Submit');
+    await pressButton(participantPage, 'Done');
   });
 
   await test.step('the provider reads and approves the submission', async () => {
     await providerPage.goto('/review');
-    await providerPage.getByRole('button', { name: /^Participant / }).click();
+    await openOldestSubmission(providerPage);
     await expect(providerPage.getByText('A roof over the racks')).toBeVisible();
-    await getButton(providerPage, 'Approve and pay $2.00').click();
-    await providerPage.getByRole('dialog').getByRole('button', { name: 'Approve', exact: true }).click();
+    await approveOpenSubmission(providerPage);
     await expect(providerPage.getByText('You’re all caught up.')).toBeVisible();
   });
 
