@@ -180,7 +180,7 @@ describe('sign-out', () => {
 
   test('stays signed out after an offline sign-out and a restart', async () => {
     const { app } = await openProfile();
-    app.setOnline(false);
+    await app.setOnline(false);
     await signOut('Sign out');
 
     await app.restartApp();
@@ -190,16 +190,26 @@ describe('sign-out', () => {
 
   test('revokes the session of an offline sign-out when the connection returns', async () => {
     const { api, app } = await openProfile();
-    app.setOnline(false);
+    await app.setOnline(false);
     await signOut('Sign out');
 
-    app.setOnline(true);
+    await app.setOnline(true);
 
     await waitFor(() => expect(api.database.userIdByToken.size).toBe(0));
   });
 
   test('warns about unsynced answers', async () => {
     await openProfileWithUnsyncedAnswer();
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('Some answers aren’t sent yet')).toBeOnTheScreen();
+  });
+
+  test('warns about unsynced answers when the drafts cannot be read', async () => {
+    AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('disk I/O error'));
+    await openProfile();
+    AsyncStorage.getAllKeys.mockRejectedValueOnce(new Error('disk I/O error'));
 
     await pressButton('Sign out');
 

@@ -46,7 +46,9 @@ export function ProfileScreen(): ReactElement {
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
 
   async function confirmSignOut(): Promise<void> {
-    setOpenSheet((await hasUnsyncedAnswers(user.id)) ? 'signOutWithUnsyncedAnswers' : 'signOut');
+    // Drafts that cannot be read may hold unsynced answers.
+    const needsWarning = await hasUnsyncedAnswers(user.id).catch(() => true);
+    setOpenSheet(needsWarning ? 'signOutWithUnsyncedAnswers' : 'signOut');
   }
 
   return (
