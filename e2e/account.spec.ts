@@ -141,21 +141,25 @@ test('deleting an account names the unpaid reward, and frees its email address',
   expect((await api.signIn(user.email)).id).not.toBe(user.id);
 });
 
-test('Welcome, Profile and Account have no accessibility violations', async ({
-  page,
-  api,
-  openApp,
-  openAppOnOtherPhone,
-}) => {
-  const signedOutPage = await openAppOnOtherPhone(null);
-  await signedOutPage.getByRole('button', { name: 'Continue with email' }).waitFor();
-  expect(await findAccessibilityViolations(signedOutPage)).toEqual([]);
+test('Welcome has no serious accessibility finding', async ({ page, openApp }) => {
+  await openApp(null);
+  await page.getByRole('button', { name: 'Continue with email' }).waitFor();
 
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+test('Profile has no serious accessibility finding', async ({ page, api, openApp }) => {
   await openApp(await api.createParticipant());
   await page.getByRole('tab', { name: 'Profile' }).click();
-  expect(await findAccessibilityViolations(page)).toEqual([]);
 
+  expect(await findAccessibilityViolations(page)).toEqual([]);
+});
+
+test('Account has no serious accessibility finding', async ({ page, api, openApp }) => {
+  await openApp(await api.createParticipant());
+  await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Account and privacy' }).click();
   await page.getByText('You haven’t hidden anyone').waitFor();
+
   expect(await findAccessibilityViolations(page)).toEqual([]);
 });
