@@ -1,9 +1,15 @@
-import { fireEventAsync, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import * as taskSummary from '@/utils/editor/summarizeTask';
 
 import { renderEditor, saveDraft, showSection } from '../../../test/editorActions';
-import { pressButton, pressControl, typeInto, waitForRoute } from '../../../test/screenActions';
+import {
+  pressButton,
+  pressControl,
+  typeInto,
+  waitForRoute,
+  waitForTextRemoval,
+} from '../../../test/screenActions';
 
 const HUNDRED_PROMPTS = Array.from({ length: 100 }, (_, index) => `Question ${index + 1}`);
 
@@ -70,7 +76,7 @@ test('clears a reversed range’s error when the maximum is raised', async () =>
 
   await typeInto('Highest number', '50');
 
-  await waitForElementToBeRemoved(() => screen.queryByText('The minimum is above the maximum.'));
+  await waitForTextRemoval('The minimum is above the maximum.');
 });
 
 test('edits a task in place', async () => {
