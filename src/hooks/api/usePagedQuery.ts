@@ -24,11 +24,18 @@ export interface PagedQuery<PageData extends Page> {
   firstPage: PageData | undefined;
 }
 
+// A refetch requests every loaded page in sequence, so a long list is refetched less often.
+// An invalidation and a pull to refresh still refetch it at once.
+const MAX_SHORT_LIST_PAGE_COUNT = 2;
+const LONG_LIST_STALE_TIME_MS = 5 * 60 * 1000;
+
 /** Runs the generated `...InfiniteOptions` of an operation that returns `{items, nextCursor}`. */
 export function usePagedQuery<PageData extends Page, Failure, Key extends QueryKey, PageParam>(
   options: PagedQueryOptions<PageData, Failure, Key, PageParam>,
 ): PagedQuery<PageData> {
   const query = useInfiniteQuery({
+    staleTime: ({ state }) =>
+      state.data && state.data.pages.length > MAX_SHORT_LIST_PAGE_COUNT ? LONG_LIST_STALE_TIME_MS : 0,
     ...options,
     // The generated query function takes a cursor string, or an object of extra request parameters.
     initialPageParam: {} as PageParam,

@@ -13,9 +13,12 @@ interface SupportContact {
   errorMessage: string | undefined;
 }
 
+// The support address is a server setting, and several screens read it.
+const STALE_TIME_MS = 24 * 60 * 60 * 1000;
+
 export function useSupportContact(): SupportContact {
   const { t } = useTranslation('help');
-  const { data, refetch } = useQuery(getHelpOptions());
+  const { data, refetch } = useQuery({ ...getHelpOptions(), staleTime: STALE_TIME_MS });
   const [errorMessage, setErrorMessage] = useState<string>();
 
   async function openMailApp(subject: string): Promise<void> {
