@@ -40,7 +40,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
-    'expo-localization',
+    // The app is in English. Android would mirror it on a right-to-left phone, sign-in code included.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#9B7BFA' }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

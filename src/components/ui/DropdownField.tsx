@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheetIOS, Keyboard, StyleSheet, View } from 'react-native';
+import { ActionSheetIOS, Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 
 import { useIsVoiceOverEnabled } from '@/hooks/device/useIsVoiceOverEnabled';
@@ -111,7 +111,13 @@ export function DropdownField<Value extends string>({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   hidden: { display: 'none' },
-  list: { overflow: 'hidden', borderWidth: 1, borderRadius: radii.control },
+  list: {
+    // The library adds Android's status bar height, which an edge-to-edge measurement already includes.
+    top: -(StatusBar.currentHeight ?? 0),
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
   option: {
     minHeight: sizes.input,
     flexDirection: 'row',
