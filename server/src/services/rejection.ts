@@ -3,7 +3,9 @@ import { assertTransition } from '../domain/applicationState.ts';
 import type { SubmissionKey } from '../domain/model.ts';
 import { RefusalError } from '../domain/refusal.ts';
 import { getAutoApprovalTime } from '../domain/review.ts';
+import { deleteAnswers } from '../repositories/answers.ts';
 import { lockProjectAndApplication, transitionApplications } from '../repositories/applications.ts';
+import { lockUser } from '../repositories/users.ts';
 import type { ServiceContext } from './context.ts';
 import { createNotifications, describeSubject } from './notifications.ts';
 import { requestOwedRefund } from './refunds.ts';
@@ -27,9 +29,13 @@ export async function rejectApplication(
       filter: { ids: [application.id] },
       from: 'submitted',
       to: 'rejected',
-      changes: { reviewedAt: now, rejectReason: reason },
+      changes: { reviewedAt: now, rejectReason: reason, attributes: {} },
       now,
     });
+    // Rejected answers are kept only for their author to read.
+    const participant = await lockUser(transaction, application.participantId);
+    if (participant.deletedAt) await deleteAnswers(transaction, application.id);
+
     await requestOwedRefund(transaction, project.id, now);
     const subject = describeSubject(project, application.id);
     await createNotifications(

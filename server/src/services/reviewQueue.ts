@@ -55,7 +55,7 @@ export async function getSubmission({ database }: ServiceContext, key: Submissio
     listTasks(database, view.projectId),
     isRejected ? [] : listAnswers(database, view.id),
   ]);
-  return { ...presentSubmission(view), attributes: isRejected ? {} : view.attributes, tasks, answers };
+  return { ...presentSubmission(view), attributes: view.attributes, tasks, answers };
 }
 
 function presentSubmission(view: SubmissionView): SubmissionSummary {

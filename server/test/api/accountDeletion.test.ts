@@ -9,6 +9,7 @@ import {
   createSubmission,
   createUser,
   getOwnedProject,
+  rejectSubmission,
 } from '../support/fixtures.ts';
 import { callApi, sendRequest } from '../support/requests.ts';
 import { context, database, paymentGateway, runPendingJobs } from '../support/testServer.ts';
@@ -69,6 +70,21 @@ test("keeps approved answers in the provider's results", async () => {
 
   const results = await callApi(project.provider, `GET /projects/${project.id}/results`);
   expect(results.tasks[0].sampleTexts).toEqual(['Reading']);
+});
+
+test('erases the answers and attributes of a submission that is rejected afterwards', async () => {
+  const project = await createPublishedProject({
+    conditions: [{ field: 'age', operator: 'gte', value: ['18'] }],
+  });
+  const submission = await createSubmission(project);
+
+  await callApi(submission.participant, 'DELETE /me');
+  await rejectSubmission(project, submission);
+
+  expect(await database.selectFrom('answers').selectAll().execute()).toEqual([]);
+  expect(await database.selectFrom('applications').select('attributes').execute()).toEqual([
+    { attributes: {} },
+  ]);
 });
 
 test('still pays a reward that was in review to an active payout account', async () => {

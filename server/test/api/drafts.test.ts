@@ -50,6 +50,10 @@ test('stores text without the characters that PostgreSQL cannot hold', async () 
   expect((await createDraft({ title: 'Sleep\0 habits \ud83d' })).title).toBe('Sleep habits \ufffd');
 });
 
+test('keeps a pasted title on one line', async () => {
+  expect((await createDraft({ title: 'Sleep\r\n  habits' })).title).toBe('Sleep habits');
+});
+
 test('states the minimum when it refuses a $0.20 reward', async () => {
   const { body } = await sendRequest(
     await createProvider(),
@@ -65,6 +69,7 @@ test('states the minimum when it refuses a $0.20 reward', async () => {
 
 test.each([
   ['title', { title: 'Nap' }],
+  ['title', { title: '\u200b'.repeat(6) }],
   ['description', { description: 'a'.repeat(4001) }],
   ['rewardCents', { rewardCents: 50_001 }],
   ['rewardCents', { rewardCents: 99.5 }],

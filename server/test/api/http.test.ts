@@ -66,6 +66,22 @@ test('accepts a JSON content type without a body', async () => {
   expect((await sendRawBody('POST /me/payout-onboarding', '')).status).toBe(200);
 });
 
+test('tells the phone not to store a response', async () => {
+  expect((await sendRequest(await createUser(), 'GET /me')).headers['cache-control']).toBe('no-store');
+});
+
+describe('the Help video', () => {
+  test('is served in ranges', async () => {
+    const response = await app.inject({ url: '/help/video.mp4', headers: { range: 'bytes=0-99' } });
+    expect([response.statusCode, response.rawPayload.length]).toEqual([206, 100]);
+  });
+
+  test('may be cached', async () => {
+    const response = await app.inject({ method: 'HEAD', url: '/help/video.mp4' });
+    expect(response.headers['cache-control']).toBe('public, max-age=3600');
+  });
+});
+
 describe('the request rate limit', () => {
   async function sendAsUsers(users) {
     const instance = await buildTemporaryInstance({ variables: { RATE_LIMIT_PER_MINUTE: '2' } });

@@ -13,6 +13,11 @@ type ProtectionSettings = Pick<
 
 export async function registerProtection(api: Api, settings: ProtectionSettings): Promise<void> {
   await api.register(helmet);
+  // iOS would otherwise keep responses on disk, where they outlive sign-out. Static files set their own value.
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
   if (settings.CORS_ORIGINS) {
     await api.register(cors, {
       origin: settings.CORS_ORIGINS,

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { KNOWN_VALUES } from '../../core/knownValues.ts';
 import { LIMITS } from '../../domain/limits.ts';
 import { GENDERS, PAYOUT_ACCOUNT_STATUSES, ROLES } from '../../domain/model.ts';
-import { centsSchema, countSchema, textSchema } from './common.ts';
+import { centsSchema, countSchema, lineSchema } from './common.ts';
 
 const roleSchema = z.enum(ROLES).meta({ id: 'Role' });
 export const genderSchema = z.enum(GENDERS).meta({ id: 'Gender' });
@@ -68,7 +68,7 @@ export const sessionSchema = z.object({ token: z.string(), user: userSchema }).m
 
 export const profileUpdateSchema = z
   .object({
-    displayName: textSchema.min(1).max(LIMITS.displayNameLength),
+    displayName: lineSchema.min(1).max(LIMITS.displayNameLength),
     roles: z.array(roleSchema).overwrite(removeDuplicates).min(1),
     birthYear: z.int().nullable().describe(`Must give an age from ${LIMITS.age.min} to ${LIMITS.age.max}.`),
     country: countrySchema.nullable(),

@@ -1,6 +1,6 @@
 import { IANAZone } from 'luxon';
 import { z } from 'zod';
-import { sanitizeText } from '../../domain/text.ts';
+import { sanitizeLine, sanitizeText } from '../../domain/text.ts';
 
 export const idParamsSchema = z.object({ id: z.guid() });
 export const pageQuerySchema = z.object({ cursor: z.string().max(300).optional() });
@@ -8,6 +8,7 @@ export const noContentSchema = z.undefined().describe('No content');
 export const countSchema = z.int();
 export const centsSchema = z.int();
 export const textSchema = z.string().overwrite(sanitizeText);
+export const lineSchema = z.string().overwrite(sanitizeLine);
 
 export const timeZoneSchema = z
   .string()

@@ -6,6 +6,7 @@ import {
   centsSchema,
   countSchema,
   createPageSchema,
+  lineSchema,
   pageQuerySchema,
   textSchema,
   timeZoneSchema,
@@ -15,7 +16,7 @@ import { categorySchema, projectBasicsShape, projectDetailsShape } from './proje
 import { taskDraftSchema, taskSchema } from './task.ts';
 
 const projectTextShape = {
-  title: textSchema.min(LIMITS.titleLength.min).max(LIMITS.titleLength.max),
+  title: lineSchema.min(LIMITS.titleLength.min).max(LIMITS.titleLength.max),
   description: textSchema.max(LIMITS.descriptionLength),
 };
 
