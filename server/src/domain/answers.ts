@@ -2,7 +2,7 @@ import { LIMITS } from './limits.ts';
 import type { AnswerValue, TaskRules } from './model.ts';
 import { countCodePoints, formatCount, sanitizeText } from './text.ts';
 
-export const UNKNOWN_TASK_MESSAGE = "This task isn't part of the project.";
+export const UNKNOWN_TASK_MESSAGE = 'This task isn’t part of the project.';
 
 export interface AnswerProblem {
   message: string;

@@ -46,7 +46,7 @@ function findConditionProblem(
 
   if (isRangeOperator) return `A ${field} condition takes "is one of" or "is not one of".`;
   const unknownValue = value.find((item) => !knownValues[field].includes(item));
-  return unknownValue === undefined ? null : `"${unknownValue}" isn't a ${field} that we know.`;
+  return unknownValue === undefined ? null : `"${unknownValue}" isn’t a ${field} that we know.`;
 }
 
 function isSatisfiable(conditions: Condition[], knownValues: KnownValues): boolean {

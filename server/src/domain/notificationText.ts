@@ -34,13 +34,13 @@ export function describeNotification({
       };
     case 'payoutFailed':
       return {
-        title: `We couldn't send ${amount}`,
+        title: `We couldn’t send ${amount}`,
         body: `Your reward for ${project} is safe. Retry it in Earnings.`,
       };
     case 'payoutAccountNeeded':
       return {
         title: `${amount} is waiting for you`,
-        body: `Set up payouts and we'll send your reward for ${project}.`,
+        body: `Set up payouts and we’ll send your reward for ${project}.`,
       };
     case 'submissionReceived':
       return {

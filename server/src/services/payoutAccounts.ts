@@ -18,7 +18,7 @@ export async function startPayoutOnboarding(context: PaymentContext, userId: str
   const { accountId, status, onboardingUrl } = await fetchPayoutAccount(context, userId).catch(
     (cause: unknown) => {
       if (!(cause instanceof UnknownPaymentOutcomeError)) throw cause;
-      const message = "We couldn't reach the payment service. Try again in a moment.";
+      const message = 'We couldn’t reach the payment service. Try again in a moment.';
       throw new RefusalError('UNAVAILABLE', { message }, { cause });
     },
   );

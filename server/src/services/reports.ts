@@ -11,7 +11,7 @@ export async function reportProject(
 ): Promise<void> {
   const project = requireFound(await findProjectView(context.database, report.projectId, report.reporterId));
   if (project.providerId === report.reporterId) {
-    throw new RefusalError('OWN_PROJECT', { message: "You can't report your own project." });
+    throw new RefusalError('OWN_PROJECT', { message: 'You can’t report your own project.' });
   }
 
   await context.database.transaction().execute(async (transaction) => {

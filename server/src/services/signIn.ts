@@ -63,13 +63,13 @@ export async function sendSignInCode(
       subject: `${code} is your Tuppence code`,
       heading: 'Your sign-in code',
       paragraphs: [
-        "Enter this code in Tuppence. It works for 10 minutes. If you didn't ask for it, you can ignore this email.",
+        'Enter this code in Tuppence. It works for 10 minutes. If you didn’t ask for it, you can ignore this email.',
       ],
       signInCode: code,
     });
   } catch (cause) {
     await deleteSignInCode(context.database, codeId);
-    const message = "We couldn't send the email. Check the address and try again.";
+    const message = 'We couldn’t send the email. Check the address and try again.';
     throw new RefusalError('UNAVAILABLE', { message }, { cause });
   }
 }

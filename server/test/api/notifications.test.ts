@@ -60,7 +60,7 @@ const CASES = [
     async (project) => (await createApprovedSubmission(project)).participant,
   ],
   ['payoutPaid', '$2.00 is on its way', (project) => approveWithTransferStatus(project, 'paid')],
-  ['payoutFailed', "We couldn't send $2.00", (project) => approveWithTransferStatus(project, 'failed')],
+  ['payoutFailed', 'We couldn’t send $2.00', (project) => approveWithTransferStatus(project, 'failed')],
   [
     'applicationRejected',
     'Your submission was rejected',

@@ -37,7 +37,7 @@ test.each([
   ['age gte 17', 'Enter one age from 18 to 120.'],
   ['age gte 20 30', 'Enter one age from 18 to 120.'],
   ['country gte US', 'A country condition takes "is one of" or "is not one of".'],
-  ['country in USA', '"USA" isn\'t a country that we know.'],
+  ['country in USA', '"USA" isn’t a country that we know.'],
 ])('refuses the malformed condition "%s"', (condition, message) => {
   expect(() => validateConditions(condition)).toThrow(message);
 });

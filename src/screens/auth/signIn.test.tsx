@@ -85,7 +85,7 @@ describe('code entry', () => {
 
     await enterCode('000000');
 
-    expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
+    expect(await screen.findByText(/That code isn’t right/)).toBeOnTheScreen();
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
   });
 

@@ -134,7 +134,7 @@ describe('an expired token', () => {
     const runner = await queueAnswersAndExpireToken();
     await signIn(runner, runner.api.addUser());
     await runner.app.openRoute(runner.route);
-    await screen.findByText("We couldn't find that.");
+    await screen.findByText('We couldn’t find that.');
 
     await signIn(runner, runner.user);
 

@@ -79,7 +79,7 @@ describe('overview', () => {
   test("refuses another provider's project", async () => {
     await renderProject(api.addProject({ provider: api.addProvider() }));
 
-    expect(await screen.findByText("We couldn't find that.")).toBeOnTheScreen();
+    expect(await screen.findByText('We couldn’t find that.')).toBeOnTheScreen();
   });
 });
 
