@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { parseDeepLink } from '@/navigation/parseDeepLink';
 
 import { renderEditor, showSection } from '../../../test/editorActions';
-import { pressButton, typeInto, waitForRoute } from '../../../test/screenActions';
+import { pressButton, typeInto, waitForRoute, waitForTextRemoval } from '../../../test/screenActions';
 
 const PAY_BUTTON = 'Pay $21.00 and publish';
 
@@ -136,6 +136,15 @@ describe('payment', () => {
     await pressButton(PAY_BUTTON);
 
     expect(await screen.findByText(/This draft has changed/)).toBeOnTheScreen();
+  });
+
+  test('is not sent after "Not now"', async () => {
+    const { api } = await renderFunding();
+
+    await pressButton('Not now');
+
+    await waitForTextRemoval('Fund and publish');
+    expect(api.network.getRequests('publishProject')).toEqual([]);
   });
 
   test('is disabled offline', async () => {

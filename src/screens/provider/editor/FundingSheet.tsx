@@ -47,6 +47,8 @@ export function FundingSheet({ project, visible, onClose }: FundingSheetProps): 
             disabled={offlineReason !== undefined}
             onPress={startPayment}
           />
+          {/* It lies where Publish was, so that a double tap on Publish does not pay. */}
+          <Button variant="secondary" label={t('funding.dismiss')} disabled={isPaying} onPress={closeSheet} />
         </ActionGroup>
       }
     >
