@@ -9,7 +9,7 @@ import { Panel } from '@/components/ui/Panel';
 import { StatRow } from '@/components/ui/StatRow';
 import type { ProjectSummary } from '@/services/api/generated/types.gen';
 import { COMPACT_MAX_FONT_SCALE, spacing } from '@/theme/tokens';
-import { formatDate } from '@/utils/formatDate';
+import { formatDate, getLastOpenTime } from '@/utils/formatDate';
 import { formatMinutes } from '@/utils/formatDuration';
 import { formatCents, formatCount, formatHourlyRate } from '@/utils/formatNumber';
 
@@ -45,7 +45,7 @@ export function ProjectOverview({ project }: ProjectOverviewProps): ReactElement
             { label: t('stats.time'), value: formatMinutes(project.estMinutes) },
             { label: t('stats.tasks'), value: formatCount(project.taskCount) },
             { label: t('stats.slotsLeft'), value: formatCount(project.slots - project.slotsFilled) },
-            { label: t('stats.deadline'), value: formatDate(project.deadline) },
+            { label: t('stats.deadline'), value: formatDate(getLastOpenTime(project.closesAt)) },
           ]}
         />
       </Panel>

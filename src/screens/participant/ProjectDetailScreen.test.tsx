@@ -53,6 +53,12 @@ describe('content', () => {
     expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
+  test('gives the deadline as the day on which it ends in the phone’s time zone', async () => {
+    // The day ends at 10:00 UTC on the next day there, which is March 16 from UTC−9 to UTC+14.
+    await openProject(api.addProject({ deadline: '2099-03-15', timeZone: 'Pacific/Honolulu' }));
+    expect(screen.getByText('Mar 16, 2099')).toBeOnTheScreen();
+  });
+
   test('says so when a link names no project', async () => {
     const route = { screen: 'ProjectDetail', params: { projectId: 'unknown' } };
     await renderApp({ api, user: api.addUser(), route });
