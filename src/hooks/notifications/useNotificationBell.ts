@@ -1,3 +1,5 @@
+import { useInvalidateOperations } from '@/hooks/api/useInvalidateOperations';
+import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 
 import { useBadgeCounts } from './useBadgeCounts';
@@ -10,5 +12,8 @@ export interface NotificationBellProps {
 export function useNotificationBell(): NotificationBellProps {
   const navigation = useRootNavigation();
   const { unreadNotificationCount } = useBadgeCounts();
+  const invalidateOperations = useInvalidateOperations();
+  useRefetchOnScreenFocus(() => invalidateOperations(['getBadgeCounts']));
+
   return { unreadCount: unreadNotificationCount, onPress: () => navigation.navigate('Notifications') };
 }

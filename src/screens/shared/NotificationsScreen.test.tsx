@@ -110,6 +110,17 @@ test('reports a failure to mark all as read', async () => {
   expect(await screen.findByText(/^This is taking too long/)).toBeOnTheScreen();
 });
 
+test('updates the bell when the user returns to a tab', async () => {
+  const { api, user } = createAccount();
+  const app = await renderApp({ api, user, route: { screen: 'Earnings' } });
+  await screen.findByText('No payouts yet');
+  api.addNotification({ user, type: 'payoutPaid' });
+
+  await app.openRoute({ screen: 'Explore' });
+
+  expect(await screen.findByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+});
+
 test('explains an empty list', async () => {
   const { api, user } = createAccount();
 
