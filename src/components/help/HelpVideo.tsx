@@ -11,6 +11,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { useVideoPlayback } from '@/hooks/help/useVideoPlayback';
 import { brandColors } from '@/theme/palettes';
 import { radii, spacing } from '@/theme/tokens';
@@ -35,6 +36,7 @@ function VideoAttempt({ url, onRetry }: HelpVideoProps & { onRetry: () => void }
     url,
     !prefersReducedMotion,
   );
+  useAnnouncement(hasFailed ? t('video.failedTitle') : undefined);
 
   if (hasFailed) {
     return (

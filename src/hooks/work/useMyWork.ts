@@ -25,7 +25,7 @@ interface MyWork {
 export function useMyWork(): MyWork {
   const { query, items: listed = [], firstPage } = usePagedQuery(listApplicationsInfiniteOptions());
   const refreshApplication = useRefreshApplication();
-  useRefetchOnScreenFocus(query.refetch);
+  useRefetchOnScreenFocus(query.refetch, { enabled: query.isStale });
 
   // These selections are flat, so typing in the Task Runner above does not render My Work again.
   const stored = useAnswerDrafts(({ applications }) =>

@@ -45,7 +45,7 @@ export function ExploreScreen(): ReactElement {
   const listRef = useRef<FlashListRef<ProjectSummary>>(null);
   const isOffline = search.savedAt !== undefined;
 
-  useRefetchOnScreenFocus(search.query.refetch);
+  useRefetchOnScreenFocus(search.query.refetch, { enabled: search.query.isStale });
   useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();

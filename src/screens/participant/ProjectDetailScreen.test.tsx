@@ -54,8 +54,8 @@ describe('content', () => {
   });
 
   test('gives the deadline as the day on which it ends in the phone’s time zone', async () => {
-    // The day ends at 10:00 UTC on the next day there, which is March 16 from UTC−9 to UTC+14.
-    await openProject(api.addProject({ deadline: '2099-03-15', timeZone: 'Pacific/Honolulu' }));
+    // At UTC−12, the day ends on March 16 in every inhabited time zone up to UTC+12.
+    await openProject(api.addProject({ deadline: '2099-03-15', timeZone: 'Etc/GMT+12' }));
     expect(screen.getByText('Mar 16, 2099')).toBeOnTheScreen();
   });
 

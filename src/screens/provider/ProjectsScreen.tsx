@@ -33,7 +33,7 @@ export function ProjectsScreen(): ReactElement {
   const bell = useNotificationBell();
   const [stateFilter, setStateFilter] = useState<(typeof STATE_FILTERS)[number]>('all');
   const { query, items } = useOwnedProjects(stateFilter === 'all' ? undefined : stateFilter);
-  useRefetchOnScreenFocus(query.refetch);
+  useRefetchOnScreenFocus(query.refetch, { enabled: query.isStale });
 
   const hasNoProjects = stateFilter === 'all' && items?.length === 0;
   const newProjectAction = {

@@ -51,7 +51,7 @@ export function ReviewScreen({ route, navigation }: ReviewScreenProps): ReactEle
     showToast({ message: describeApproval(total) });
     selection.endSelection();
   });
-  useRefetchOnScreenFocus(queue.query.refetch);
+  useRefetchOnScreenFocus(queue.query.refetch, { enabled: queue.query.isStale });
 
   const isSelecting = selection.selectedIds !== null;
   const hasProjects = queue.projects.length > 0;
