@@ -33,6 +33,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       time_zone text not null,
       closes_at timestamptz(3) not null,
       revision integer not null default 1,
+      creation_key text,
       state project_state not null default 'draft',
       close_reason close_reason,
       funding_status funding_status not null default 'unfunded',
@@ -46,6 +47,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       check ((state = 'draft') = (published_at is null)),
       check (state = 'draft' or (task_count >= 1 and funded_cents = (reward_cents + fee_cents) * slots))
     ) with (fillfactor = 85);
+    create unique index on projects (provider_id, creation_key) where creation_key is not null;
     create index on projects (provider_id, created_at, id);
     create index on projects (provider_id, state, created_at, id);
 

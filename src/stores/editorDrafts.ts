@@ -10,6 +10,8 @@ import { listStorageKeys } from './listStorageKeys';
 /** What the Project Editor holds and the server does not have yet. */
 export interface EditorDraft {
   values: ProjectFormValues | null;
+  /** The project's revision that `values` started from. */
+  baseRevision?: number;
   /** The task in the task sheet. `index` is null for a task that is not in the list yet. */
   openTask: { index: number | null; values: TaskFormValues } | null;
 }

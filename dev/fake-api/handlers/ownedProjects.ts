@@ -46,6 +46,8 @@ export const ownedProjectHandlers = {
 
   replaceDraft(context) {
     const project = getDraftRecord(context);
+    const { revision = project.revision } = context.query;
+    if (Number(revision) !== project.revision) throw new RefusalError('EDIT_CONFLICT');
     Object.assign(project, parseDraft(context.body), {
       revision: project.revision + 1,
       paymentStatus: 'none',

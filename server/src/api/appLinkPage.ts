@@ -22,7 +22,7 @@ export function renderAppLinkPage(deepLink: string): string {
     <path d="M47.5 34.2a7.2 7.2 0 1 0 0 9.6M42.2 28v22" fill="none" stroke="#0B0B0D" stroke-width="3.2" stroke-linecap="round"/>
   </svg>
   <h1>Continue in Tuppence</h1>
-  <p>Use the phone that has the Tuppence app.</p>
+  <p>Open the app on your phone. If you came from it, you can also close this page and switch back.</p>
   <a href="${escapeHtml(deepLink)}">Open Tuppence</a>
 </main>
 </html>`;

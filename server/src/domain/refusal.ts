@@ -26,6 +26,10 @@ export const REFUSALS = {
   NOT_A_DRAFT: [409, 'This project was published, so only its title and description can change.'],
   NOT_PUBLISHED: [409, 'This project is a draft, so there’s nothing to close.'],
   DRAFT_CHANGED: [409, 'This draft has changed. Check the new total before you pay.'],
+  EDIT_CONFLICT: [
+    409,
+    'This draft has a newer version, perhaps from another phone. Save again to replace it.',
+  ],
   NO_TASKS: [409, 'Add at least one task before you publish.'],
   DEADLINE_PASSED: [409, 'The deadline has passed. Pick a later date.'],
   TOO_LARGE: [413, 'That’s more than we can take in one request.'],

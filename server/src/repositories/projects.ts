@@ -97,8 +97,26 @@ export function listPublishedProjects(database: Database, providerId: string): P
     .execute();
 }
 
-export function insertProject(database: Database, project: Insertable<Projects>): Promise<ProjectRow> {
-  return database.insertInto('projects').values(project).returning(PROJECT_COLUMNS).executeTakeFirstOrThrow();
+/** Returns the id of the provider's existing project when one has the same `creationKey`. */
+export async function insertProject(
+  database: Database,
+  project: Insertable<Projects>,
+): Promise<{ id: string; isNew: boolean }> {
+  const inserted = await database
+    .insertInto('projects')
+    .values(project)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  if (inserted) return { id: inserted.id, isNew: true };
+
+  const { providerId, creationKey } = project;
+  const { id } = await database
+    .selectFrom('projects')
+    .select('id')
+    .where((builder) => builder.and({ providerId, creationKey }))
+    .executeTakeFirstOrThrow();
+  return { id, isNew: false };
 }
 
 export function updateProject(

@@ -17,6 +17,7 @@ import {
 } from '../repositories/applicationViews.ts';
 import { listTasks } from '../repositories/tasks.ts';
 import type { ServiceContext } from './context.ts';
+import { closeOverdueProject } from './projectClosure.ts';
 
 export async function getApplication(
   { database, clock }: ServiceContext,
@@ -32,14 +33,24 @@ export async function getApplication(
 }
 
 export async function listApplications(
-  { database }: ServiceContext,
+  context: ServiceContext,
   participantId: string,
   query: ApplicationQuery,
 ): Promise<ApplicationPage> {
   const [page, counts] = await Promise.all([
-    findApplicationPage(database, participantId, query),
-    countApplicationsByState(database, participantId),
+    findApplicationPage(context.database, participantId, query),
+    countApplicationsByState(context.database, participantId),
   ]);
+
+  // The order and the counts come from stored states, so an expiry that the job has not stored yet is stored now.
+  const now = context.clock.getNow();
+  const overdue = page.items.find(
+    ({ state, closesAt }) => getEffectiveApplicationState(state, closesAt, now) !== state,
+  );
+  if (overdue) {
+    await closeOverdueProject(context, overdue.projectId);
+    return listApplications(context, participantId, query);
+  }
   return { items: page.items.map(presentApplication), nextCursor: page.nextCursor, counts };
 }
 

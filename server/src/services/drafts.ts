@@ -27,35 +27,42 @@ type DraftColumns = DraftDetails & Pick<ProjectRow, 'feeCents' | 'taskCount' | '
 
 const DUPLICATE_DURATION = { days: 14 };
 
+/** Repeating a `creationKey` replaces the draft that it created, so a lost response leaves no duplicate. */
 export async function createDraft(
   context: LinkContext,
   providerId: string,
   input: ProjectDraft,
+  creationKey?: string,
 ): Promise<OwnedProject> {
   const draft = validateDraft(input);
   const now = context.clock.getNow();
-  const projectId = await context.database.transaction().execute(async (transaction) => {
-    const { id } = await insertProject(transaction, {
+  const { id, isNew } = await context.database.transaction().execute(async (transaction) => {
+    const project = await insertProject(transaction, {
       ...getDraftColumns(draft, now),
       providerId,
+      creationKey,
       createdAt: now,
     });
-    await replaceConditionsAndTasks(transaction, id, draft);
-    return id;
+    if (project.isNew) await replaceConditionsAndTasks(transaction, project.id, draft);
+    return project;
   });
-  return getOwnedProject(context, { providerId, projectId });
+  const key = { providerId, projectId: id };
+  return isNew ? getOwnedProject(context, key) : replaceDraft(context, key, input);
 }
 
 export async function replaceDraft(
   context: LinkContext,
   key: OwnedProjectKey,
   input: ProjectDraft,
+  expectedRevision?: number,
 ): Promise<OwnedProject> {
   const draft = validateDraft(input);
   await context.database.transaction().execute(async (transaction) => {
     const project = await lockDraft(transaction, key);
     // A new revision would orphan a checkout that the provider has open.
     if (isDeepStrictEqual(draft, await readDraft(transaction, project))) return;
+    if (expectedRevision !== undefined && expectedRevision !== project.revision)
+      throw new RefusalError('EDIT_CONFLICT');
 
     await updateProject(transaction, project.id, {
       ...getDraftColumns(draft, context.clock.getNow()),

@@ -68,15 +68,18 @@ export async function expireApplications(
   );
 }
 
-export async function closeOverdueProjects({ database, clock }: ServiceContext): Promise<void> {
+export function closeOverdueProject({ database, clock }: ServiceContext, projectId: string): Promise<void> {
   const now = clock.getNow();
-  await processInBatches(
-    (limit) => findOverdueProjectIds(database, now, limit),
-    (projectId) =>
-      database.transaction().execute(async (transaction) => {
-        const project = requireFound(await lockProject(transaction, projectId));
-        await expireApplications(transaction, project, now);
-        if (project.state === 'published') await closeLockedProject(transaction, project, 'deadline', now);
-      }),
+  return database.transaction().execute(async (transaction) => {
+    const project = requireFound(await lockProject(transaction, projectId));
+    await expireApplications(transaction, project, now);
+    if (project.state === 'published') await closeLockedProject(transaction, project, 'deadline', now);
+  });
+}
+
+export function closeOverdueProjects(context: ServiceContext): Promise<void> {
+  return processInBatches(
+    (limit) => findOverdueProjectIds(context.database, context.clock.getNow(), limit),
+    (projectId) => closeOverdueProject(context, projectId),
   );
 }

@@ -5,6 +5,14 @@ import { findProjectView } from '../repositories/projectViews.ts';
 import { getReport, upsertReport } from '../repositories/reports.ts';
 import type { DeliveryContext, ServiceContext } from './context.ts';
 
+const REASON_LABELS: Record<Report['reason'], string> = {
+  personalData: 'Asks for personal data',
+  misleading: 'Misleading',
+  offensive: 'Offensive',
+  scam: 'Scam',
+  other: 'Something else',
+};
+
 export async function reportProject(
   context: ServiceContext,
   report: Report & { reporterId: string; projectId: string },
@@ -30,7 +38,7 @@ export async function sendReportEmail(context: DeliveryContext, reportId: string
       `Project: “${report.title}” (${report.projectId})`,
       `Provider: ${report.providerId}`,
       `Reporter: ${report.reporterId}`,
-      `Reason: ${report.reason}`,
+      `Reason: ${REASON_LABELS[report.reason]}`,
     ],
     quote: report.details || undefined,
   });

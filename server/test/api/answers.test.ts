@@ -193,6 +193,15 @@ describe('My Work', () => {
     expect(states).toEqual(['inProgress', 'submitted', ...Array(21).fill('approved')]);
   });
 
+  test('shows work as expired at the deadline, before any job has run', async () => {
+    const { participant } = await startApplication();
+    clock.advance({ days: 90 });
+    expect(await callApi(participant, 'GET /me/applications')).toMatchObject({
+      counts: { inProgress: 0, expired: 1 },
+      items: [{ state: 'expired' }],
+    });
+  });
+
   test('counts the answered tasks of work in progress', async () => {
     const application = await startApplication([TEXT_TASK, NUMBER_TASK, CHOICE_TASK]);
     await saveAnswers(application, [null, 0]);

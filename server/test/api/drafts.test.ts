@@ -113,6 +113,40 @@ test('keeps the revision when a save changes nothing', async () => {
   expect((await callApi(provider, `PUT /projects/${id}`, buildDraft())).revision).toBe(1);
 });
 
+test('refuses an edit that started from an older revision', async () => {
+  const { id, provider, revision } = await createDraft();
+  await callApi(provider, `PUT /projects/${id}`, buildDraft({ title: 'From the second phone' }));
+
+  const { body } = await sendRequest(
+    provider,
+    `PUT /projects/${id}?revision=${revision}`,
+    buildDraft({ slots: 5 }),
+  );
+
+  expect(body.code).toBe('EDIT_CONFLICT');
+});
+
+test('accepts the same edit again after its response was lost', async () => {
+  const { id, provider, revision } = await createDraft();
+  const route = `PUT /projects/${id}?revision=${revision}`;
+  await callApi(provider, route, buildDraft({ slots: 5 }));
+  expect((await callApi(provider, route, buildDraft({ slots: 5 }))).revision).toBe(2);
+});
+
+test('keeps one draft, with the latest content, for one idempotency key', async () => {
+  const provider = await createProvider();
+  await createMany(3, () => callApi(provider, 'POST /projects?idempotencyKey=first', buildDraft()));
+  await callApi(provider, 'POST /projects?idempotencyKey=first', buildDraft({ slots: 5 }));
+  expect(await listAllItems(provider, '/me/projects')).toMatchObject([{ slots: 5 }]);
+});
+
+test('keeps the idempotency keys of two providers apart', async () => {
+  const drafts = await createMany(2, async () =>
+    callApi(await createProvider(), 'POST /projects?idempotencyKey=first', buildDraft()),
+  );
+  expect(drafts[0].id).not.toBe(drafts[1].id);
+});
+
 test('deletes a draft', async () => {
   const { id, provider } = await createDraft();
   await callApi(provider, `DELETE /projects/${id}`);

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useCurrentUser } from '@/hooks/session/useCurrentUser';
+import { getRefusal } from '@/services/api/apiErrors';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
 import { EMPTY_EDITOR_DRAFT, moveEditorDraft } from '@/stores/editorDrafts';
 import {
@@ -52,6 +53,9 @@ export function useProjectForm(source: EditorSource): ProjectFormState {
   const hasUnsavedChanges = useStore(draftStore, (draft) => draft.values !== null);
   const [isRestored, setIsRestored] = useState(hasUnsavedChanges);
   const [savedValues, setSavedValues] = useState(() => getSavedValues(project));
+  const [baseRevision, setBaseRevision] = useState(
+    hasUnsavedChanges ? draftStore.getState().baseRevision : project?.revision,
+  );
   const [defaultValues] = useState(() => getInitialValues(source));
   const form = useForm({
     defaultValues,
@@ -64,16 +68,21 @@ export function useProjectForm(source: EditorSource): ProjectFormState {
   useEffect(() => {
     function storeChanges(): void {
       const values = form.getValues();
-      draftStore.setState({ values: isSameJson(values, savedValues) ? null : values });
+      draftStore.setState({ values: isSameJson(values, savedValues) ? null : values, baseRevision });
     }
     storeChanges();
     return form.subscribe({ formState: { values: true }, callback: storeChanges });
-  }, [form, draftStore, savedValues]);
+  }, [form, draftStore, savedValues, baseRevision]);
 
   async function saveProject(output: ProjectFormOutput): Promise<void> {
     // A copy, because the form changes its values in place while the request runs.
     const sentValues = structuredClone(form.getValues());
-    const saved = await saveMutation.mutateAsync(output);
+    const saved = await saveMutation.mutateAsync({ output, baseRevision }).catch((error: unknown) => {
+      // The refusal tells the provider that saving again replaces the newer version.
+      if (getRefusal(error)?.code === 'EDIT_CONFLICT') setBaseRevision(undefined);
+      throw error;
+    });
+    setBaseRevision(saved.revision);
     if (!project) {
       moveEditorDraft(draftStore, userId, saved.id);
       navigation.setParams({ projectId: saved.id });
@@ -85,7 +94,10 @@ export function useProjectForm(source: EditorSource): ProjectFormState {
   }
 
   function discardChanges(): void {
-    form.reset(savedValues);
+    const latestValues = getSavedValues(project);
+    form.reset(latestValues);
+    setSavedValues(latestValues);
+    setBaseRevision(project?.revision);
     draftStore.setState(EMPTY_EDITOR_DRAFT);
     setIsRestored(false);
   }

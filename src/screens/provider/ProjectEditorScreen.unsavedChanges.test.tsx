@@ -136,3 +136,40 @@ describe('leaving', () => {
     expect(await screen.findByText('The minimum reward is $0.50.')).toBeOnTheScreen();
   });
 });
+
+describe('saving over a change from another phone', () => {
+  async function saveStaleDraft() {
+    const editor = await renderEditor({ title: 'Caffeine and focus' });
+    await typeInto('Title', 'Tea and focus');
+    Object.assign(editor.project, { title: 'From the other phone', revision: 2 });
+    await pressButton('Save');
+    await screen.findByText(/This draft has a newer version/);
+    return editor;
+  }
+
+  test('is refused the first time', async () => {
+    const { project } = await saveStaleDraft();
+
+    expect(project.title).toBe('From the other phone');
+  });
+
+  test('replaces it the second time', async () => {
+    const { project } = await saveStaleDraft();
+
+    await saveDraft();
+
+    expect(project.title).toBe('Tea and focus');
+  });
+});
+
+test('repeats the idempotency key when the first save’s response is lost', async () => {
+  const { api } = await renderEditor();
+  await fillDetails();
+  api.network.failNextRequest('createProject', 'droppedResponse');
+  await pressButton('Save');
+
+  await saveDraft();
+
+  const keys = api.network.getRequests('createProject').map(({ query }) => query.idempotencyKey);
+  expect(keys).toEqual([expect.any(String), keys[0]]);
+});

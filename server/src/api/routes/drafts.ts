@@ -6,10 +6,12 @@ import { createDraft, deleteDraft, duplicateProject, replaceDraft } from '../../
 import { idParamsSchema, noContentSchema } from '../schemas/common.ts';
 import { audienceEstimateSchema, conditionListSchema } from '../schemas/eligibility.ts';
 import {
+  createDraftQuerySchema,
   fundingQuoteQuerySchema,
   fundingQuoteSchema,
   ownedProjectSchema,
   projectDraftSchema,
+  replaceDraftQuerySchema,
 } from '../schemas/ownedProject.ts';
 import { getProjectKey } from '../resourceKeys.ts';
 import { LARGE_BODY_LIMIT_BYTES, type Api } from '../types.ts';
@@ -21,11 +23,12 @@ export function registerDraftRoutes(api: Api, context: LinkContext): void {
       bodyLimit: LARGE_BODY_LIMIT_BYTES,
       schema: {
         operationId: 'createProject',
+        querystring: createDraftQuerySchema,
         body: projectDraftSchema,
         response: { 200: ownedProjectSchema },
       },
     },
-    (request) => createDraft(context, request.viewer.id, request.body),
+    (request) => createDraft(context, request.viewer.id, request.body, request.query.idempotencyKey),
   );
 
   api.put(
@@ -34,12 +37,13 @@ export function registerDraftRoutes(api: Api, context: LinkContext): void {
       bodyLimit: LARGE_BODY_LIMIT_BYTES,
       schema: {
         operationId: 'replaceDraft',
+        querystring: replaceDraftQuerySchema,
         params: idParamsSchema,
         body: projectDraftSchema,
         response: { 200: ownedProjectSchema },
       },
     },
-    (request) => replaceDraft(context, getProjectKey(request), request.body),
+    (request) => replaceDraft(context, getProjectKey(request), request.body, request.query.revision),
   );
 
   api.delete(

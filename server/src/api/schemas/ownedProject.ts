@@ -44,6 +44,18 @@ export const projectDraftSchema = z
   })
   .meta({ id: 'ProjectDraft' });
 
+export const createDraftQuerySchema = z.object({
+  idempotencyKey: textSchema
+    .min(1)
+    .max(100)
+    .optional()
+    .describe('Repeating a key replaces the draft that it created.'),
+});
+
+export const replaceDraftQuerySchema = z.object({
+  revision: z.coerce.number().int().optional().describe('The revision that the edit started from.'),
+});
+
 export const projectTextSchema = z.object(projectTextShape).partial().meta({ id: 'ProjectText' });
 
 export const publishRequestSchema = z
