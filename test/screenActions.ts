@@ -25,6 +25,7 @@ export function waitForRoute(app, name) {
   return waitFor(() => expect(app.getCurrentRoute().name).toBe(name));
 }
 
+// Not `toBeNull`: each failed attempt would print the element's whole fiber tree.
 export function waitForTextRemoval(text) {
-  return waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }

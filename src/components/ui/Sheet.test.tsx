@@ -35,7 +35,7 @@ test('closes on Android back', async () => {
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
-  await waitFor(() => expect(screen.queryByText('Options')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Options')).not.toBeOnTheScreen());
 });
 
 test('presents a sibling sheet only after the open one has left', async () => {
@@ -102,6 +102,6 @@ describe('on iOS, which dismisses a modal asynchronously', () => {
 
     act(() => getModal('Discard changes?').props.onDismiss());
 
-    await waitFor(() => expect(screen.queryByText('Task')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Task')).not.toBeOnTheScreen());
   });
 });

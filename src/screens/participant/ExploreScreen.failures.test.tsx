@@ -27,7 +27,7 @@ test('a failed next page keeps the rows and can be retried', async () => {
 
   await pressButton('Try again');
 
-  await waitFor(() => expect(screen.getAllByText('You qualify')).toHaveLength(2));
+  await waitFor(() => expect(screen.getAllByText('You qualify').length).toBe(2));
 });
 
 test('a timeout offers a retry', async () => {
