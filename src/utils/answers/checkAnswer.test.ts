@@ -47,6 +47,10 @@ test('treats whitespace as no answer', () => {
   });
 });
 
+test('treats zero-width characters as no answer', () => {
+  expect(checkAnswer(createTask({ type: 'shortText' }), '\u200b \u200d').value).toBeNull();
+});
+
 test('treats an empty optional selection as no answer', () => {
   expect(checkAnswer(createTask({ type: 'multiChoice', required: false, min: 2 }), [])).toEqual({
     value: null,

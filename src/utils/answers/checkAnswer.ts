@@ -23,9 +23,16 @@ interface CheckedAnswer {
 
 const t = i18n.getFixedT(null, 'tasks', 'problems');
 
+const INVISIBLE_TEXT_PATTERN = /^[\s\p{Default_Ignorable_Code_Point}]*$/u;
+
+/** As on the server: NUL characters are dropped, and text with no visible character is empty. */
+function sanitizeText(text: string): string {
+  const storableText = text.replaceAll('\0', '');
+  return INVISIBLE_TEXT_PATTERN.test(storableText) ? '' : storableText.trim();
+}
+
 export function checkAnswer(task: Task, input: RawAnswer): CheckedAnswer {
-  // The server drops NUL characters, which PostgreSQL cannot store, before it counts the length.
-  const value = typeof input === 'string' ? input.replaceAll('\0', '').trim() : input;
+  const value = typeof input === 'string' ? sanitizeText(input) : input;
 
   if (typeof value === 'number') return { value };
   if (value === null || value.length === 0) {
