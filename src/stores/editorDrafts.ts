@@ -59,6 +59,10 @@ export function moveEditorDraft(store: EditorDraftStore, userId: string, project
   store.persist.setOptions({ name: getDraftKey(userId, projectId) });
 }
 
+export async function hasNewProjectDraft(userId: string): Promise<boolean> {
+  return (await AsyncStorage.getItem(getDraftKey(userId, undefined))) !== null;
+}
+
 export function deleteEditorDraft(userId: string, projectId: string): Promise<void> {
   return AsyncStorage.removeItem(getDraftKey(userId, projectId));
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/fake-api/FakeApi';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton, pressControl, waitForTextRemoval } from '../../../test/screenActions';
+import { pressButton, pressControl, typeInto, waitForTextRemoval } from '../../../test/screenActions';
 
 let api;
 let provider;
@@ -40,6 +40,17 @@ test("shows a project's counts", async () => {
   const row = await screen.findByRole('button', { name: /How you get to work/ });
 
   expect(row).toHaveTextContent(/Approved2Submitted1Started0Slots3 \/ 10/);
+});
+
+test('leads back to an unsaved project after a restart', async () => {
+  const app = await renderProjects();
+  await app.openRoute({ screen: 'ProjectEditor' });
+  await typeInto('Title', 'Caffeine');
+  await app.restartApp();
+
+  await pressButton('Continue editing');
+
+  expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Caffeine');
 });
 
 test('filters by state', async () => {

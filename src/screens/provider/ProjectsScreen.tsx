@@ -1,6 +1,7 @@
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Folders from 'lucide-react-native/icons/folders';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +12,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { FilterPill } from '@/components/ui/FilterPill';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
 import { PagedList } from '@/components/ui/PagedList';
 import { PillRow } from '@/components/ui/PillRow';
@@ -19,6 +21,7 @@ import { TabHeader } from '@/components/ui/TabHeader';
 import { useRefetchOnScreenFocus } from '@/hooks/api/useRefetchOnScreenFocus';
 import { useIsNarrowScreen } from '@/hooks/device/useIsNarrowScreen';
 import { useIsOnline } from '@/hooks/device/useIsOnline';
+import { useHasNewProjectDraft } from '@/hooks/editor/useHasNewProjectDraft';
 import { useRootNavigation } from '@/hooks/navigation/useRootNavigation';
 import { useNotificationBell } from '@/hooks/notifications/useNotificationBell';
 import { useOwnedProjects } from '@/hooks/ownedProjects/useOwnedProjects';
@@ -31,6 +34,7 @@ export function ProjectsScreen(): ReactElement {
   const isOnline = useIsOnline();
   const isNarrowScreen = useIsNarrowScreen();
   const bell = useNotificationBell();
+  const hasNewProjectDraft = useHasNewProjectDraft();
   const [stateFilter, setStateFilter] = useState<(typeof STATE_FILTERS)[number]>('all');
   const { query, items } = useOwnedProjects(stateFilter === 'all' ? undefined : stateFilter);
   useRefetchOnScreenFocus(query.refetch, { enabled: query.isStale });
@@ -96,6 +100,16 @@ export function ProjectsScreen(): ReactElement {
             onEdit={() => navigation.navigate('ProjectEditor', { projectId: project.id })}
           />
         )}
+        header={
+          hasNewProjectDraft && (
+            <Notice
+              tone="info"
+              icon={RotateCcw}
+              message={t('list.unsavedProject')}
+              action={{ label: t('list.continueUnsavedProject'), onPress: newProjectAction.onPress }}
+            />
+          )
+        }
         skeleton={<OwnedProjectListSkeleton />}
         empty={
           <EmptyState
