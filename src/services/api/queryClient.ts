@@ -1,4 +1,4 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache, notifyManager, QueryClient } from '@tanstack/react-query';
 
 import type * as operations from './generated/sdk.gen';
 
@@ -12,6 +12,9 @@ declare module '@tanstack/react-query' {
     };
   }
 }
+
+// The default scheduler is a timer, which lets a second tap in before the button renders as busy.
+notifyManager.setScheduler(queueMicrotask);
 
 // Timers overflow above 24 days.
 export const CACHE_LIFETIME_MS = 21 * 24 * 60 * 60 * 1000;
