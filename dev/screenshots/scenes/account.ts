@@ -131,8 +131,10 @@ scene('help', async ({ page, openApp, capture }) => {
   await pressButton(page, 'See how it works');
   await capture('help-loading');
 
-  await restoreVideo();
   const goOnline = await goOffline(page);
+  await restoreVideo();
+  await page.reload();
+  await pressButton(page, 'See how it works');
   await expect(page.getByText('The video didn’t load')).toBeVisible();
   await capture('help-video-failed');
 
