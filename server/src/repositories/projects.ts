@@ -97,6 +97,19 @@ export function listPublishedProjects(database: Database, providerId: string): P
     .execute();
 }
 
+/** The provider's projects that are published, or closed with work still in progress. */
+export async function listActiveProjectIds(database: Database, providerId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('projects')
+    .select('id')
+    .where('providerId', '=', providerId)
+    .where(
+      sql<boolean>`(state = 'published' or slots_filled > submitted_count + approved_count + rejected_count)`,
+    )
+    .execute();
+  return rows.map((row) => row.id);
+}
+
 /** Returns the id of the provider's existing project when one has the same `creationKey`. */
 export async function insertProject(
   database: Database,

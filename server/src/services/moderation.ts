@@ -1,5 +1,5 @@
 import { RefusalError, requireFound } from '../domain/refusal.ts';
-import { listPublishedProjects, lockProject } from '../repositories/projects.ts';
+import { listActiveProjectIds, lockProject } from '../repositories/projects.ts';
 import { deleteUserSessions } from '../repositories/sessions.ts';
 import { findUser, updateUser } from '../repositories/users.ts';
 import type { ServiceContext } from './context.ts';
@@ -17,15 +17,15 @@ export async function takeDownProject(context: ServiceContext, projectId: string
   });
 }
 
-/** Ends the account's sessions, blocks its sign-in and takes its published projects down. */
+/** Ends the account's sessions, blocks its sign-in and takes down its projects that still collect answers. */
 export async function suspendAccount(context: ServiceContext, emailOrId: string): Promise<void> {
   const userId = await getUserId(context, emailOrId);
   await context.database.transaction().execute(async (transaction) => {
     await updateUser(transaction, userId, { suspendedAt: context.clock.getNow() });
     await deleteUserSessions(transaction, userId);
   });
-  for (const project of await listPublishedProjects(context.database, userId)) {
-    await takeDownProject(context, project.id);
+  for (const projectId of await listActiveProjectIds(context.database, userId)) {
+    await takeDownProject(context, projectId);
   }
 }
 

@@ -99,6 +99,13 @@ describe('a suspension', () => {
     expect(await signIn(user)).toHaveProperty('token');
   });
 
+  test('expires work in progress on a project that is already full', async () => {
+    const project = await createPublishedProject({ slots: 1 });
+    const application = await createApplication(project);
+    await suspendAccount(context, project.provider.email);
+    expect((await getApplication(application)).state).toBe('expired');
+  });
+
   test('takes published projects down', async () => {
     const project = await createPublishedProject();
     await suspendAccount(context, project.provider.email);
