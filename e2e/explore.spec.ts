@@ -119,9 +119,9 @@ test('Explore has no serious accessibility finding', async ({ page, api, openApp
 });
 
 test('the filter sheet has no serious accessibility finding', async ({ page, api, openApp }) => {
-  await api.publishProject(await api.createProvider(), { title: 'Screen reader habits' });
+  await api.publishProject(await api.createProvider(), { title: 'Large text habits' });
   await openApp(await api.createParticipant());
-  await expect(getRows(page, 'Screen reader habits')).toBeVisible();
+  await expect(getRows(page, 'Large text habits')).toBeVisible();
 
   await pressButton(page, 'Filters');
   await page.getByRole('switch', { name: 'Eligible only' }).click();
