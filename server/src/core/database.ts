@@ -21,6 +21,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
+    // A new connection must prepare every statement again.
+    idleTimeoutMillis: 300_000,
     // Compiling a query takes hundreds of milliseconds, far longer than any of ours runs.
     options: '-c jit=off',
   });

@@ -1,6 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
-import type { ProjectFilter, ProjectSearch, ProjectSummary } from '../api/schemas/project.ts';
+import type { ProjectFilter, ProjectSearch } from '../api/schemas/project.ts';
 import type { Database } from '../core/database.ts';
 import { UNPREPARED } from '../core/preparedStatements.ts';
 import type { Viewer } from '../domain/model.ts';
@@ -15,20 +15,20 @@ export interface SearchCriteria extends Omit<ProjectFilter, 'q'> {
   texts: string[];
 }
 
-type ProjectSearchRow = ProjectSummary & { publishedAt: Date };
+export interface ProjectSearchRow {
+  id: string;
+  sortKey: Date | number;
+  /** A ProjectSummary. PostgreSQL writes it, because parsing and serializing every column took a third of a request. */
+  summaryJson: string;
+}
 
 const ROW_LIMIT = sql.lit(PAGE_SIZE + 1);
 
 const SORTS = {
-  newest: { column: 'published_at', property: 'publishedAt', direction: 'desc', keySchema: cursorTimeSchema },
-  highestReward: { column: 'reward_cents', property: 'rewardCents', direction: 'desc', keySchema: z.int32() },
-  bestPerHour: {
-    column: 'hourly_rate_cents',
-    property: 'hourlyRateCents',
-    direction: 'desc',
-    keySchema: z.int32(),
-  },
-  endingSoon: { column: 'closes_at', property: 'closesAt', direction: 'asc', keySchema: cursorTimeSchema },
+  newest: { column: 'published_at', direction: 'desc', keySchema: cursorTimeSchema },
+  highestReward: { column: 'reward_cents', direction: 'desc', keySchema: z.int32() },
+  bestPerHour: { column: 'hourly_rate_cents', direction: 'desc', keySchema: z.int32() },
+  endingSoon: { column: 'closes_at', direction: 'asc', keySchema: cursorTimeSchema },
 } as const;
 
 /** Every sort key is frozen at publish, so a project never moves between pages. */
@@ -36,13 +36,14 @@ export async function findProjectPage(
   database: Database,
   criteria: SearchCriteria,
   { sort, cursor }: Pick<ProjectSearch, 'sort' | 'cursor'>,
-): Promise<Page<ProjectSummary>> {
-  const { column, property, direction, keySchema } = SORTS[sort];
-  const order = sql.raw(`${column} ${direction}, projects.id ${direction}`);
+): Promise<Page<ProjectSearchRow>> {
+  const { column, direction, keySchema } = SORTS[sort];
+  const sortKey = sql.raw(column);
+  const order = sql.raw(`${column} ${direction}, id ${direction}`);
   let filter = buildFilter(criteria);
   if (cursor !== undefined) {
     const [, key, id] = decodeCursor(cursor, z.tuple([z.literal(sort), keySchema, z.guid()]));
-    filter = sql`${filter} and (${sql.raw(column)}, id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${key}, ${id})`;
+    filter = sql`${filter} and (${sortKey}, id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${key}, ${id})`;
   }
 
   // Only this small statement is planned on every request. The large one below keeps its plan.
@@ -54,29 +55,12 @@ export async function findProjectPage(
     filter = sql`id = any(${matches.map(({ id }) => id)})`;
   }
 
-  const { viewer, now } = criteria;
   const { rows } = await sql<ProjectSearchRow>`
-    select projects.id, title, category, reward_cents, est_minutes, task_count, deadline, closes_at,
-      projects.provider_id, hourly_rate_cents, slots, slots_filled, published_at,
-      (select ${buildProviderName()} from users where users.id = projects.provider_id) as provider_name,
-      projects.provider_id = ${viewer.id} as is_own,
-      applications.id as application_id, applications.state as application_state,
-      is_all_missing is null as eligible, is_all_missing is true as needs_profile
+    select id, ${sortKey} as sort_key, (${buildSummaryJson(criteria)}) as summary_json
     from (select * from projects where ${filter} order by ${order} limit ${ROW_LIMIT}) as projects
-    left join lateral (
-      -- The limit keeps PostgreSQL from reading the viewer's whole history for the join.
-      select id, state from applications where project_id = projects.id and participant_id = ${viewer.id} limit 1
-    ) as applications on true
-    cross join lateral (
-      select bool_and(status = 'missing') as is_all_missing
-      from (
-        select ${buildConditionStatus(viewer, now)} from eligibility_conditions where project_id = projects.id
-      ) as conditions (status)
-      where status <> 'met'
-    ) as failed_conditions
     order by ${order}
   `.execute(database);
-  return createPage(rows, (row) => [sort, row[property], row.id]);
+  return createPage(rows, (row) => [sort, row.sortKey, row.id]);
 }
 
 export async function countMatchingProjects(
@@ -112,4 +96,30 @@ function buildFilter(criteria: SearchCriteria): RawBuilder<boolean> {
   if (maxMinutes !== undefined) filters.push(sql`est_minutes <= ${maxMinutes}`);
   if (eligibleOnly) filters.push(buildIsEligible(viewer, now));
   return sql`${sql.join(filters, sql` and `)}`;
+}
+
+/** Describes the `projects` row in scope to the viewer. */
+function buildSummaryJson({ viewer, now }: SearchCriteria): RawBuilder<string> {
+  return sql`
+    select row_to_json(summary)::text from (
+      select projects.id, title, category, reward_cents as "rewardCents", est_minutes as "estMinutes",
+        task_count as "taskCount", deadline,
+        to_char(closes_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "closesAt",
+        projects.provider_id as "providerId", ${buildProviderName()} as "providerName",
+        hourly_rate_cents as "hourlyRateCents", slots, slots_filled as "slotsFilled",
+        is_all_missing is null as eligible, is_all_missing is true as "needsProfile",
+        projects.provider_id = ${viewer.id} as "isOwn",
+        applications.id as "applicationId", applications.state as "applicationState"
+      from users
+      left join applications on project_id = projects.id and participant_id = ${viewer.id}
+      cross join (
+        select bool_and(status = 'missing') as is_all_missing
+        from (
+          select ${buildConditionStatus(viewer, now)} from eligibility_conditions where project_id = projects.id
+        ) as conditions (status)
+        where status <> 'met'
+      ) as failed_conditions
+      where users.id = projects.provider_id
+    ) as summary
+  `;
 }

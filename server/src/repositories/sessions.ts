@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../core/database.ts';
 import type { Sessions } from '../core/databaseTypes.generated.ts';
 import type { Viewer } from '../domain/model.ts';
@@ -7,18 +7,22 @@ export async function insertSession(database: Database, session: Insertable<Sess
   await database.insertInto('sessions').values(session).execute();
 }
 
-export function findViewerByTokenHash(
+/** Returns the viewer of each of `tokenHashes`, in their order. */
+export async function findViewersByTokenHashes(
   database: Database,
-  tokenHash: Buffer,
+  tokenHashes: Buffer[],
   now: Date,
-): Promise<Viewer | undefined> {
-  return database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'sessions.id as sessionId', 'birthYear', 'country', 'gender', 'languages'])
-    .where('tokenHash', '=', tokenHash)
-    .where('expiresAt', '>', now)
-    .executeTakeFirst();
+): Promise<(Viewer | undefined)[]> {
+  // The subquery hides the array's length, so that PostgreSQL keeps one plan for every length.
+  const { rows } = await sql<Viewer & { index: number }>`
+    select position - 1 as index, users.id, sessions.id as session_id, birth_year, country, gender, languages
+    from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (token_hash, position)
+    join sessions using (token_hash)
+    join users on users.id = user_id
+    where expires_at > ${now}
+  `.execute(database);
+  const viewersByIndex = new Map(rows.map(({ index, ...viewer }) => [index, viewer]));
+  return tokenHashes.map((_hash, index) => viewersByIndex.get(index));
 }
 
 export async function deleteSession(database: Database, sessionId: string): Promise<void> {

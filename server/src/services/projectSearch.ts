@@ -1,10 +1,19 @@
-import type { ProjectCount, ProjectFilter, ProjectPage, ProjectSearch } from '../api/schemas/project.ts';
+import type { ProjectCount, ProjectFilter, ProjectSearch } from '../api/schemas/project.ts';
 import type { Database } from '../core/database.ts';
 import type { Viewer } from '../domain/model.ts';
 import { listCorrectableWords, replaceWords } from '../domain/typos.ts';
-import { countMatchingProjects, findProjectPage } from '../repositories/projectSearch.ts';
+import type { Page } from '../repositories/pagination.ts';
+import {
+  countMatchingProjects,
+  findProjectPage,
+  type ProjectSearchRow,
+} from '../repositories/projectSearch.ts';
 import { findCorrections, findUnknownWords } from '../repositories/searchTerms.ts';
 import type { ServiceContext } from './context.ts';
+
+export interface SearchResult extends Page<ProjectSearchRow> {
+  correctedQuery: string | null;
+}
 
 const MAX_PROJECT_COUNT = 100;
 const MAX_CORRECTED_WORDS = 3;
@@ -14,7 +23,7 @@ export async function searchProjects(
   { database, clock }: ServiceContext,
   viewer: Viewer,
   { q, sort, cursor, ...filter }: ProjectSearch,
-): Promise<ProjectPage> {
+): Promise<SearchResult> {
   const criteria = { ...filter, viewer, now: clock.getNow(), texts: q ? [q] : [] };
   const page = await findProjectPage(database, criteria, { sort, cursor });
   const texts = q && page.items.length === 0 ? await listCorrectedTexts(database, q, criteria.now) : [];

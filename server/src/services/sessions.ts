@@ -1,11 +1,12 @@
 import { createHash, randomBytes } from 'node:crypto';
+import DataLoader from 'dataloader';
 import type { Database } from '../core/database.ts';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../domain/duration.ts';
 import type { Viewer } from '../domain/model.ts';
 import {
   deleteExpiredSessions,
   deleteSession,
-  findViewerByTokenHash,
+  findViewersByTokenHashes,
   insertSession,
 } from '../repositories/sessions.ts';
 import { deleteSignInCodesBefore } from '../repositories/signInCodes.ts';
@@ -23,8 +24,18 @@ export async function createSession(database: Database, userId: string, now: Dat
   return token;
 }
 
-export function findViewer(context: ServiceContext, token: string): Promise<Viewer | undefined> {
-  return findViewerByTokenHash(context.database, hashToken(token), context.clock.getNow());
+/** Requests that arrive in one turn of the event loop share a query. Nothing is cached, so a sign-out holds at once. */
+export function createViewerLoader({
+  database,
+  clock,
+}: ServiceContext): DataLoader<string, Viewer | undefined> {
+  return new DataLoader(
+    (tokens) => findViewersByTokenHashes(database, tokens.map(hashToken), clock.getNow()),
+    {
+      cache: false,
+      batchScheduleFn: setImmediate,
+    },
+  );
 }
 
 export function signOut(context: ServiceContext, sessionId: string): Promise<void> {

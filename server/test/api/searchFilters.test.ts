@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { projectSummarySchema } from '../../src/api/schemas/project.ts';
 import {
   closeProject,
   createApplication,
@@ -96,6 +97,20 @@ test('describes a project for a viewer with no part in it', async () => {
       applicationState: null,
     },
   ]);
+});
+
+test('writes exactly the fields of the documented summary', async () => {
+  await createPublishedProject();
+
+  const { items } = await searchProjects();
+
+  expect(Object.keys(items[0]).sort()).toEqual(Object.keys(projectSummarySchema.shape).sort());
+});
+
+test('keeps quotes, backslashes and line breaks in a title', async () => {
+  await publishProjects('The "best" C:\\ drive\nsurvey');
+
+  expect(await searchTitles()).toEqual(['The "best" C:\\ drive\nsurvey']);
 });
 
 test("marks the viewer's own project", async () => {

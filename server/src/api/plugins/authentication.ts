@@ -1,7 +1,7 @@
 import type { Viewer } from '../../domain/model.ts';
 import { RefusalError } from '../../domain/refusal.ts';
 import type { ServiceContext } from '../../services/context.ts';
-import { findViewer } from '../../services/sessions.ts';
+import { createViewerLoader } from '../../services/sessions.ts';
 import type { Api } from '../types.ts';
 
 declare module 'fastify' {
@@ -16,13 +16,14 @@ export function isPublicRoute(schema: { security?: readonly unknown[] } | undefi
 }
 
 export function registerAuthentication(api: Api, context: ServiceContext): void {
+  const viewerLoader = createViewerLoader(context);
   api.decorateRequest('viewer');
 
   api.addHook('onRequest', async (request) => {
     if (isPublicRoute(request.routeOptions.schema)) return;
 
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const viewer = token === undefined ? undefined : await findViewer(context, token);
+    const viewer = token === undefined ? undefined : await viewerLoader.load(token);
     if (viewer === undefined) throw new RefusalError('UNAUTHORIZED');
     request.viewer = viewer;
   });

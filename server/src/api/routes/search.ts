@@ -1,5 +1,6 @@
 import type { ServiceContext } from '../../services/context.ts';
-import { countProjects, searchProjects } from '../../services/projectSearch.ts';
+import { countProjects, searchProjects, type SearchResult } from '../../services/projectSearch.ts';
+import { describeSerializedResponse } from '../schemas/common.ts';
 import {
   projectCountSchema,
   projectFilterSchema,
@@ -15,10 +16,13 @@ export function registerSearchRoutes(api: Api, context: ServiceContext): void {
       schema: {
         operationId: 'searchProjects',
         querystring: projectSearchSchema,
-        response: { 200: projectPageSchema },
+        response: describeSerializedResponse(projectPageSchema),
       },
     },
-    (request) => searchProjects(context, request.viewer, request.query),
+    async (request, reply) => {
+      const result = await searchProjects(context, request.viewer, request.query);
+      return reply.type('application/json').send(serializeProjectPage(result));
+    },
   );
 
   api.get(
@@ -31,5 +35,12 @@ export function registerSearchRoutes(api: Api, context: ServiceContext): void {
       },
     },
     (request) => countProjects(context, request.viewer, request.query),
+  );
+}
+
+function serializeProjectPage({ items, nextCursor, correctedQuery }: SearchResult): string {
+  return (
+    `{"items":[${items.map((item) => item.summaryJson).join()}],` +
+    `"nextCursor":${JSON.stringify(nextCursor)},"correctedQuery":${JSON.stringify(correctedQuery)}}`
   );
 }

@@ -25,3 +25,8 @@ export function createPageSchema<Item extends z.ZodType>(
 export function describeFileResponse(mediaType: string): unknown {
   return { 200: { description: mediaType, content: { [mediaType]: { schema: z.string() } } } };
 }
+
+/** Documents a body that the route sends as JSON text, which likewise bypasses the serializer. */
+export function describeSerializedResponse(schema: z.ZodType): unknown {
+  return { 200: schema };
+}
