@@ -9,6 +9,9 @@ const EMOJI = String.raw`\u2600-\u27bf\U0001f1e6-\U0001f3fa\U0001f400-\U0001faff
 const WORD = `[[:alnum:]${INDIC_CHARACTERS}]+|[${EMOJI}]`;
 const WORD_JOINER = String.raw`['\u2019\u2010-]`;
 
+// Each prefix is a range scan of the index, so the words after these are ignored.
+const MAX_QUERY_WORDS = 10;
+
 // The ICU collation makes case and letter classes independent of the database's locale.
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
@@ -52,7 +55,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
 
     create function build_prefix_query(source text) returns tsquery language plpgsql immutable parallel safe as $$
     begin
-      return (select string_agg(quote_literal(word) || ':*', ' & ') from split_search_words(source) as word);
+      return (
+        select string_agg(quote_literal(word) || ':*', ' & ')
+        from (select split_search_words(source) limit ${sql.lit(MAX_QUERY_WORDS)}) as words (word)
+      );
     end $$;
 
     -- "free Wi-Fi" gives free:* & (wi:* & fi:* | wifi:*). Text without a word gives null, which matches nothing.
@@ -69,6 +75,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
           token_query := token_query || build_prefix_query(remove_word_joiners(token));
         end if;
         result := coalesce(result && token_query, result, token_query);
+        -- A tsquery has an operator node between every two words.
+        exit when numnode(result) >= ${sql.lit(2 * MAX_QUERY_WORDS - 1)};
       end loop;
       return result;
     end $$;

@@ -38,7 +38,7 @@ export async function findCorrections(
   const { rows } = await sql<{ spelling: string; isWholeWord: boolean }>`
     with candidates as materialized (
       select spelling, term ~ ${`^${pattern}$`} as is_whole_word,
-        build_search_query(${otherText} || ' ' || term) as query
+        build_search_query(term || ' ' || ${otherText}) as query
       from search_terms
       where list_typo_keys(term) && list_typo_keys(${term}::text collate "C") and term ~ ${`^${pattern}`}
       order by is_whole_word desc, char_length(term), term

@@ -52,6 +52,14 @@ test('requires every word', async () => {
   expect(await searchTitles({ q: 'sleep habits' })).toEqual(['Sleep habits']);
 });
 
+test('ignores the words after the tenth', async () => {
+  await publishProjects('one two three four five six seven eight nine ten');
+
+  expect(await searchTitles({ q: 'one two three four five six seven eight nine ten eleven' })).toHaveLength(
+    1,
+  );
+});
+
 test('does not match Chinese characters that are not adjacent', async () => {
   await publishProjects('大学生睡眠习惯调查');
 
