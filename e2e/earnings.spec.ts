@@ -1,6 +1,7 @@
 import { findAccessibilityViolations } from './support/accessibility';
 import { expect, test } from './support/fixtures';
 import { approveOpenSubmission } from './support/review';
+import { visitOnboarding } from './support/visitOnboarding';
 
 const PROJECT_TITLE = 'Caffeine and afternoon focus';
 
@@ -15,15 +16,6 @@ async function approveInReview(page, { participantCode }) {
   await page.getByRole('button', { name: `Participant ${participantCode}` }).click();
   await approveOpenSubmission(page);
   await expect(page.getByText('You’re all caught up.')).toBeVisible();
-}
-
-async function visitOnboarding(page, buttonName) {
-  const browserTabPromise = page.context().waitForEvent('page');
-  await page.getByRole('button', { name: 'Set up payouts' }).click();
-  const browserTab = await browserTabPromise;
-  await browserTab.getByRole('button', { name: buttonName }).click();
-  await browserTab.waitForURL('**/open/earnings');
-  await browserTab.close();
 }
 
 function getPayoutRow(page, status) {

@@ -7,6 +7,7 @@ import { openOldestSubmission, approveOpenSubmission } from './support/review';
 import { createEmailAddress } from './support/sampleData';
 import { signInThroughScreens } from './support/signInThroughScreens';
 import { getAnswerField } from './support/taskRunner';
+import { visitOnboarding } from './support/visitOnboarding';
 
 const PROJECT_TITLE = 'Bicycle parking at stations';
 
@@ -51,10 +52,8 @@ test('two new accounts go from a funded project to a paid reward', async ({
     await chooseRole(participantPage, /^Participant/, 'Maya Okafor');
     await pressButton(participantPage, 'Skip for now');
     await participantPage.getByRole('tab', { name: 'Earnings' }).click();
-    await pressButton(participantPage, 'Set up payouts');
-    await pressButton(participantPage, 'Use this account');
-    await participantPage.waitForURL('**/open/earnings');
-    await participantPage.goto('/');
+    await visitOnboarding(participantPage, 'Use this account');
+    await participantPage.getByRole('tab', { name: 'Explore' }).click();
   });
 
   await test.step('the participant finds and completes the project', async () => {
