@@ -17,7 +17,7 @@ async function renderFunding(chargeOutcome = 'succeeded') {
   const editor = await renderEditor({ rewardCents: 200, slots: 10 });
   editor.api.database.payments.chargeOutcome = chargeOutcome;
   await pressPublish();
-  await screen.findByText('Fund and publish');
+  await screen.findByRole('button', { name: PAY_BUTTON, disabled: false });
   return editor;
 }
 
@@ -136,6 +136,15 @@ describe('payment', () => {
     await pressButton(PAY_BUTTON);
 
     expect(await screen.findByText(/This draft has changed/)).toBeOnTheScreen();
+  });
+
+  test('ignores a press on Pay while the sheet is opening', async () => {
+    const { api } = await renderEditor({ rewardCents: 200, slots: 10 });
+    await pressPublish();
+
+    await pressButton(PAY_BUTTON);
+
+    expect(api.network.getRequests('publishProject')).toEqual([]);
   });
 
   test('is not sent after "Not now"', async () => {

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDebounce } from 'use-debounce';
 
 import { FundingSummary } from '@/components/editor/FundingSummary';
 import { PaymentNotice } from '@/components/editor/PaymentNotice';
@@ -13,6 +14,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { useProjectPayment } from '@/hooks/editor/useProjectPayment';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
+import { motionMs } from '@/theme/tokens';
 import { formatCents } from '@/utils/formatNumber';
 
 interface FundingSheetProps {
@@ -21,10 +23,14 @@ interface FundingSheetProps {
   onClose: () => void;
 }
 
+// While the sheet slides in, Pay passes under the finger that pressed Publish.
+const PAY_DELAY_MS = 2 * motionMs.transition;
+
 export function FundingSheet({ project, visible, onClose }: FundingSheetProps): ReactElement {
   const { t } = useTranslation('editor');
   const offlineReason = useOfflineReason();
   const { outcome, errorMessage, isPaying, startPayment, resetAttempt } = useProjectPayment(project);
+  const [hasOpened] = useDebounce(visible, PAY_DELAY_MS);
   const amount = formatCents(project.quote.totalCents);
 
   function closeSheet(): void {
@@ -44,7 +50,7 @@ export function FundingSheet({ project, visible, onClose }: FundingSheetProps): 
           <Button
             label={t(outcome ? `funding.outcomes.${outcome}.action` : 'funding.pay', { amount })}
             busy={isPaying}
-            disabled={offlineReason !== undefined}
+            disabled={!hasOpened || offlineReason !== undefined}
             onPress={startPayment}
           />
           {/* It lies where Publish was, so that a double tap on Publish does not pay. */}
