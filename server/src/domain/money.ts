@@ -1,4 +1,5 @@
 const FEE_PERCENT = 5;
+const DOLLAR_FORMAT = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });
 
 export interface FundingQuote {
   rewardCents: number;
@@ -41,5 +42,5 @@ export function calculateRefundableCents(usage: SlotUsage): number {
 }
 
 export function formatCents(cents: number): string {
-  return (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+  return DOLLAR_FORMAT.format(cents / 100);
 }
