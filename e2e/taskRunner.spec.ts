@@ -48,6 +48,8 @@ test('acceptance check 6: an empty required task is marked and disables Submit',
   await getAnswerField(page).fill('bus');
   await pressButton(page, 'Review answers');
 
+  // The double-tap guard disables Submit for the first half second in any case.
+  await page.waitForTimeout(1000);
   await expect(getButton(page, 'Submit')).toBeDisabled();
   await expect(getButton(page, 'Answer required 1. Question 1')).toBeVisible();
 });

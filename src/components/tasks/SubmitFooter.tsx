@@ -5,6 +5,7 @@ import { describeConditions } from '@/components/eligibility/describeConditions'
 import { ActionFooter } from '@/components/ui/ActionFooter';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useDoubleTapGuard } from '@/hooks/device/useDoubleTapGuard';
 import type { Task } from '@/services/api/generated/types.gen';
 import { getErrorMessage, getRefusal } from '@/services/api/apiErrors';
 import type { DraftAnswers } from '@/utils/answers/draftAnswer';
@@ -31,6 +32,7 @@ export function SubmitFooter({
   onOpenProfile,
 }: SubmitFooterProps): ReactElement {
   const { t } = useTranslation('tasks');
+  const isTapGuarded = useDoubleTapGuard(true);
   const isComplete = isSubmittable(tasks, answers);
   const { code: refusalCode, conditions = [] } = getRefusal(error) ?? {};
   const unmetConditions = describeConditions(conditions.filter(({ status }) => status !== 'met'));
@@ -61,7 +63,7 @@ export function SubmitFooter({
       <Button
         label={t('summary.submit')}
         busy={isPending}
-        disabled={!isComplete || !isOnline}
+        disabled={isTapGuarded || !isComplete || !isOnline}
         onPress={onSubmit}
       />
     </ActionFooter>

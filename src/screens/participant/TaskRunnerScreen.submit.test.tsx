@@ -1,27 +1,48 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { renderTaskRunner, typeAnswer } from '../../../test/renderTaskRunner';
 import { pressButton, pressControl } from '../../../test/screenActions';
 
 /** Opens the summary of a one-task application that is ready to submit. */
-function renderSummary(options) {
-  return renderTaskRunner({ answers: ['bus'], ...options });
+async function renderSummary(options) {
+  const runner = await renderTaskRunner({ answers: ['bus'], ...options });
+  await advancePastTapGuard();
+  return runner;
+}
+
+async function openSummary() {
+  await pressButton('Review answers');
+  await advancePastTapGuard();
+}
+
+function advancePastTapGuard() {
+  return act(() => jest.advanceTimersByTimeAsync(500));
 }
 
 describe('summary', () => {
   test('disables Submit while a required task is empty', async () => {
     await renderTaskRunner();
 
-    await pressButton('Review answers');
+    await openSummary();
 
     expect(screen.getByRole('button', { name: 'Submit' })).toBeDisabled();
+  });
+
+  test('ignores the second tap of a double tap on Review answers', async () => {
+    const { api } = await renderTaskRunner();
+    await typeAnswer('bus');
+    await pressButton('Review answers');
+
+    await pressButton('Submit');
+
+    expect(api.network.getRequests('submitApplication')).toEqual([]);
   });
 
   test('jumps to a marked task', async () => {
     await renderTaskRunner({ tasks: [{}, {}], answers: [null, 'bus'] });
     await pressButton('Next');
-    await pressButton('Review answers');
+    await openSummary();
 
     await pressButton(/^Answer required/);
 
@@ -31,11 +52,11 @@ describe('summary', () => {
   test('returns to the summary after a correction', async () => {
     await renderTaskRunner({ tasks: [{}, {}], answers: [null, 'bus'] });
     await pressButton('Next');
-    await pressButton('Review answers');
+    await openSummary();
     await pressButton('Go to task 1');
     await typeAnswer('train');
 
-    await pressButton('Review answers');
+    await openSummary();
 
     expect(screen.getByRole('button', { name: 'Submit' })).toBeEnabled();
   });
@@ -53,7 +74,7 @@ describe('summary', () => {
     const { app } = await renderTaskRunner();
     await app.setOnline(false);
     await typeAnswer('bus');
-    await pressButton('Review answers');
+    await openSummary();
 
     await pressButton('Close');
     await app.openRoute({ screen: 'MyWork' });
@@ -85,7 +106,7 @@ describe('Submit', () => {
     const { api, getServerValues } = await renderTaskRunner();
     api.network.failRequests('saveAnswers', 'timeout');
     await typeAnswer('bus');
-    await pressButton('Review answers');
+    await openSummary();
 
     await pressButton('Submit');
 
@@ -96,7 +117,7 @@ describe('Submit', () => {
     const { application } = await renderTaskRunner({ tasks: [{ type: 'multiChoice', required: false }] });
     await pressControl('checkbox', 'Bus');
     await pressControl('checkbox', 'Bus');
-    await pressButton('Review answers');
+    await openSummary();
 
     await pressButton('Submit');
 

@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDebounce } from 'use-debounce';
 
 import { FundingSummary } from '@/components/editor/FundingSummary';
 import { PaymentNotice } from '@/components/editor/PaymentNotice';
@@ -11,10 +10,10 @@ import { Button } from '@/components/ui/Button';
 import { IconText } from '@/components/ui/IconText';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
+import { useDoubleTapGuard } from '@/hooks/device/useDoubleTapGuard';
 import { useOfflineReason } from '@/hooks/device/useOfflineReason';
 import { useProjectPayment } from '@/hooks/editor/useProjectPayment';
 import type { OwnedProject } from '@/services/api/generated/types.gen';
-import { motionMs } from '@/theme/tokens';
 import { formatCents } from '@/utils/formatNumber';
 
 interface FundingSheetProps {
@@ -23,14 +22,11 @@ interface FundingSheetProps {
   onClose: () => void;
 }
 
-// While the sheet slides in, Pay passes under the finger that pressed Publish.
-const PAY_DELAY_MS = 2 * motionMs.transition;
-
 export function FundingSheet({ project, visible, onClose }: FundingSheetProps): ReactElement {
   const { t } = useTranslation('editor');
   const offlineReason = useOfflineReason();
   const { outcome, errorMessage, isPaying, startPayment, resetAttempt } = useProjectPayment(project);
-  const [hasOpened] = useDebounce(visible, PAY_DELAY_MS);
+  const isTapGuarded = useDoubleTapGuard(visible);
   const amount = formatCents(project.quote.totalCents);
 
   function closeSheet(): void {
@@ -50,7 +46,7 @@ export function FundingSheet({ project, visible, onClose }: FundingSheetProps): 
           <Button
             label={t(outcome ? `funding.outcomes.${outcome}.action` : 'funding.pay', { amount })}
             busy={isPaying}
-            disabled={!hasOpened || offlineReason !== undefined}
+            disabled={isTapGuarded || offlineReason !== undefined}
             onPress={startPayment}
           />
           {/* It lies where Publish was, so that a double tap on Publish does not pay. */}
