@@ -38,10 +38,9 @@ async function applyAsFirstEligible(
   plan: SeedApplication,
 ): Promise<Application> {
   for (let candidate = candidates.pop(); candidate; candidate = candidates.pop()) {
-    const user = plan.isProfileChanged
+    const participant = plan.isProfileChanged
       ? await updateProfile(context, candidate.id, { birthYear: Number(candidate.birthYear) + 1 })
       : candidate;
-    const participant = { ...user, sessionId: 'seed' };
     try {
       return await applyToProject(context, { participant, projectId, consentAccepted: true });
     } catch (error) {

@@ -9,7 +9,7 @@ import pg from 'pg';
 
 const UNPREPARED_MARKER = '/* unprepared */';
 
-/** Starts a statement whose best plan depends on its values, so that PostgreSQL plans it on every run. */
+/** Marks a statement whose best plan depends on its values, so that PostgreSQL plans it on every run. */
 export const UNPREPARED = sql.raw(UNPREPARED_MARKER);
 
 // Each connection keeps its prepared statements for life, so their number and size are bounded.
@@ -50,7 +50,7 @@ class PreparingClient implements PostgresPoolClient {
 }
 
 function getStatementName(text: string, parameterCount: number): string | undefined {
-  if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT || text.startsWith(UNPREPARED_MARKER)) {
+  if (parameterCount === 0 || parameterCount > MAX_PARAMETER_COUNT || text.includes(UNPREPARED_MARKER)) {
     return undefined;
   }
   if (!statementNames.has(text) && statementNames.size < MAX_STATEMENT_COUNT) {

@@ -6,6 +6,7 @@ import { UNPREPARED } from '../core/preparedStatements.ts';
 import type { Viewer } from '../domain/model.ts';
 import { buildConditionStatus, buildIsEligible } from './eligibility.ts';
 import { createPage, cursorTimeSchema, decodeCursor, PAGE_SIZE, type Page } from './pagination.ts';
+import { resolveTextQuery } from './searchTerms.ts';
 import { buildProviderName } from './users.ts';
 
 export interface SearchCriteria extends Omit<ProjectFilter, 'q'> {
@@ -40,7 +41,7 @@ export async function findProjectPage(
   const { column, direction, keySchema } = SORTS[sort];
   const sortKey = sql.raw(column);
   const order = sql.raw(`${column} ${direction}, id ${direction}`);
-  let filter = buildFilter(criteria);
+  let filter = buildFilter(criteria, await resolveTextQuery(database, criteria.texts));
   if (cursor !== undefined) {
     const [, key, id] = decodeCursor(cursor, z.tuple([z.literal(sort), keySchema, z.guid()]));
     filter = sql`${filter} and (${sortKey}, id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${key}, ${id})`;
@@ -52,7 +53,8 @@ export async function findProjectPage(
       select id from projects where ${filter} order by ${order} limit ${ROW_LIMIT}
     `.execute(database);
     if (matches.length === 0) return { items: [], nextCursor: null };
-    filter = sql`id = any(${matches.map(({ id }) => id)})`;
+    // As in buildFilter, the subquery hides the value.
+    filter = sql`id = any((select ${matches.map(({ id }) => id)}::uuid[])::uuid[])`;
   }
 
   const { rows } = await sql<ProjectSearchRow>`
@@ -68,8 +70,9 @@ export async function countMatchingProjects(
   criteria: SearchCriteria,
   limit: number,
 ): Promise<number> {
+  const filter = buildFilter(criteria, await resolveTextQuery(database, criteria.texts));
   const { rows } = await sql<{ count: number }>`${UNPREPARED}
-    select count(*) from (select from projects where ${buildFilter(criteria)} limit ${sql.lit(limit)}) as matches
+    select count(*) from (select from projects where ${filter} limit ${sql.lit(limit)}) as matches
   `.execute(database);
   return rows[0]?.count ?? 0;
 }
@@ -79,18 +82,15 @@ function hasSelectiveFilter({ texts, minReward, maxMinutes }: SearchCriteria): b
   return texts.length > 0 || minReward !== undefined || maxMinutes !== undefined;
 }
 
-function buildFilter(criteria: SearchCriteria): RawBuilder<boolean> {
-  const { viewer, now, texts, minReward, category, maxMinutes, eligibleOnly } = criteria;
+function buildFilter(criteria: SearchCriteria, textQuery: RawBuilder<unknown> | null): RawBuilder<boolean> {
+  const { viewer, now, minReward, category, maxMinutes, eligibleOnly } = criteria;
   // PostgreSQL keeps a plan only if knowing the values would not improve its estimates. A subquery hides one.
   const currentTime = hasSelectiveFilter(criteria) ? now : sql`(select ${now}::timestamptz)`;
   const filters = [
     sql<boolean>`state = 'published' and closes_at > ${currentTime}`,
     sql<boolean>`provider_id <> all (array(select provider_id from hidden_providers where user_id = ${viewer.id}))`,
   ];
-  if (texts.length > 0) {
-    const queries = texts.map((text) => sql`build_search_query(${text})`);
-    filters.push(sql`search_vector @@ (${sql.join(queries, sql` || `)})`);
-  }
+  if (textQuery) filters.push(sql`search_vector @@ ${textQuery}`);
   if (minReward !== undefined) filters.push(sql`reward_cents >= ${minReward}`);
   if (category !== undefined) filters.push(sql`category = ${category}`);
   if (maxMinutes !== undefined) filters.push(sql`est_minutes <= ${maxMinutes}`);

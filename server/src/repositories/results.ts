@@ -1,6 +1,7 @@
 import { sql, type NotNull } from 'kysely';
 import type { TaskResult, TextAnswerPage } from '../api/schemas/results.ts';
 import type { Database } from '../core/database.ts';
+import { UNPREPARED } from '../core/preparedStatements.ts';
 import type { ExportedSubmission } from '../domain/exportColumns.ts';
 import { buildCursorFilter, createPage, PAGE_SIZE } from './pagination.ts';
 
@@ -19,7 +20,8 @@ export async function findTaskTotals(database: Database, projectId: string): Pro
     select tasks.id as task_id, totals.*
     from tasks, lateral (
       with task_answers as materialized (
-        select value from answers where task_id = tasks.id and application_id in (select id from approved)
+        -- IS TRUE makes PostgreSQL hash the approved ids once, in place of a join for each task.
+        select value from answers where task_id = tasks.id and (application_id in (select id from approved)) is true
       )
       select
         (select count(*) from task_answers) as answered_count,
@@ -52,14 +54,18 @@ export async function findTextAnswerPage(
   projectId: string,
   { taskId, cursor }: { taskId: string; cursor: string | undefined },
 ): Promise<TextAnswerPage> {
+  // With a join, PostgreSQL reads every answer to the task before it takes the page.
+  const text = sql<string>`(
+    select value #>> '{}' from answers where application_id = applications.id and task_id = ${taskId}
+  )`;
   const rows = await database
     .selectFrom('applications')
-    .innerJoin('answers', 'answers.applicationId', 'applications.id')
-    .select(['applications.id', 'participantCode', 'submittedAt', sql<string>`value #>> '{}'`.as('text')])
+    .modifyFront(UNPREPARED)
+    .select(['applications.id', 'participantCode', 'submittedAt', text.as('text')])
     .$narrowType<{ submittedAt: NotNull }>()
     .where('projectId', '=', projectId)
     .where('state', '=', 'approved')
-    .where('taskId', '=', taskId)
+    .where(text, 'is not', null)
     .where(buildCursorFilter(['submittedAt', 'applications.id'], '>', cursor))
     .orderBy('submittedAt')
     .orderBy('applications.id')

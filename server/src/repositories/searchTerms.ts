@@ -12,6 +12,23 @@ export interface UnknownWord {
   term: string;
 }
 
+/** Gives a tsquery that matches any of `texts`. Null when there is none. */
+export async function resolveTextQuery(
+  database: Database,
+  texts: string[],
+): Promise<RawBuilder<unknown> | null> {
+  if (texts.length === 0) return null;
+  const queries = texts.map((text) => sql`build_search_query(${text})`);
+  const tsquery = sql`(${sql.join(queries, sql` || `)})`;
+  // Expanding costs a round trip, which pays only when the index must intersect several words.
+  if (!texts.some((text) => /[\s-]/.test(text))) return tsquery;
+
+  const { rows } = await sql<{
+    query: string | null;
+  }>`select expand_search_prefixes(${tsquery}) as query`.execute(database);
+  return sql`${rows[0]?.query}::tsquery`;
+}
+
 /** Selects the words that start no word of an open project. */
 export async function findUnknownWords(
   database: Database,

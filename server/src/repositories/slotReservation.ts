@@ -8,7 +8,7 @@ import { buildIsEligible } from './eligibility.ts';
 const PROFILE_CHANGE_WINDOW_MS = 7 * DAY_MS;
 
 export interface SlotRequest {
-  participant: Viewer;
+  participant: Omit<Viewer, 'sessionId'>;
   projectId: string;
   consentAccepted: boolean;
   participantCode: string;

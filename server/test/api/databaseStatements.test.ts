@@ -28,7 +28,7 @@ test('prepares a repeated statement once', async () => {
   expect(await listPreparedStatements(database)).toEqual(['select $1::integer']);
 });
 
-test('does not prepare a statement that starts with UNPREPARED', async () => {
+test('does not prepare a statement marked UNPREPARED', async () => {
   const database = connectNewPool();
 
   await sql`${UNPREPARED} select ${1}::integer`.execute(database);

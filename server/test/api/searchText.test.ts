@@ -60,6 +60,12 @@ test('ignores the words after the tenth', async () => {
   );
 });
 
+test('finds every word that a prefix starts, beside another word', async () => {
+  await publishProjects('Sleep diary', 'Sleeping diary', 'Sleet diary');
+
+  expect(await searchTitles({ q: 'sleep diary' })).toEqual(['Sleeping diary', 'Sleep diary']);
+});
+
 test('does not match Chinese characters that are not adjacent', async () => {
   await publishProjects('大学生睡眠习惯调查');
 
