@@ -13,13 +13,16 @@ export async function findViewersByTokenHashes(
   tokenHashes: Buffer[],
   now: Date,
 ): Promise<(Viewer | undefined)[]> {
-  // The subquery hides the array's length, so that PostgreSQL keeps one plan for every length.
+  // The first subquery hides the array's length, so that PostgreSQL keeps one plan for every length.
+  // The limit makes that plan an index lookup for each token, where a join would scan a small table.
   const { rows } = await sql<Viewer & { index: number }>`
-    select position - 1 as index, users.id, sessions.id as session_id, birth_year, country, gender, languages
-    from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (token_hash, position)
-    join sessions using (token_hash)
-    join users on users.id = user_id
-    where expires_at > ${now}
+    select position - 1 as index, viewer.*
+    from unnest((select ${tokenHashes}::bytea[])) with ordinality as tokens (hash, position), lateral (
+      select users.id, sessions.id as session_id, birth_year, country, gender, languages
+      from sessions join users on users.id = user_id
+      where token_hash = hash and expires_at > ${now}
+      limit 1
+    ) as viewer
   `.execute(database);
   const viewersByIndex = new Map(rows.map(({ index, ...viewer }) => [index, viewer]));
   return tokenHashes.map((_hash, index) => viewersByIndex.get(index));
