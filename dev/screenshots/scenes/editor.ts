@@ -56,6 +56,8 @@ scene('new project', async ({ page, api, openApp, editor, capture }) => {
   await editor.getButton('Close').click();
   await capture('leaving');
   await page.reload();
+  await editor.getButton('New project').first().waitFor();
+  await capture('unsaved-project');
   await editor.openNewProject();
   await capture('details-restored');
 });

@@ -102,6 +102,28 @@ scene('owned project results states', async ({ page, signInAs, openApp, capture 
   await capture('results-error');
 });
 
+scene('text answers states', async ({ page, signInAs, openApp, capture }) => {
+  const provider = await signInAs('provider');
+  const path = await findProjectPath(provider, 'published');
+  async function openTextAnswers(): Promise<void> {
+    await openApp(provider, { path });
+    await page.getByRole('tab', { name: 'Results' }).click();
+    await page
+      .getByRole('button', { name: /^Read / })
+      .first()
+      .click();
+  }
+
+  await stallRequests(page, '/projects/*/tasks/*/answers');
+  await openTextAnswers();
+  await capture('text-answers-loading');
+
+  await failRequests(page, '/projects/*/tasks/*/answers');
+  await openTextAnswers();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('text-answers-error');
+});
+
 scene('owned project draft', async ({ page, api, payments, openApp, capture }) => {
   const provider = await api.createProvider();
   const { id } = await api.createDraft(provider);

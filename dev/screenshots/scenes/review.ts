@@ -84,6 +84,13 @@ scene('review submission states', async ({ page, api, openApp, capture }) => {
   await capture('submission-loading');
   await restoreRequests();
 
+  const stopFailing = await failRequests(page, '/submissions/*');
+  await openApp(provider, { path: '/review' });
+  await openOldestSubmission(page);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('submission-error');
+  await stopFailing();
+
   await openApp(provider, { path: '/review' });
   await openOldestSubmission(page);
   await expect(page.getByText('Time taken')).toBeVisible();

@@ -105,6 +105,11 @@ scene('ready to submit while offline', async ({ page, startProject, capture }) =
   await getButton(page, 'Close').click();
   await expect(page.getByText('Ready to submit')).toBeVisible();
   await capture('ready-to-submit');
+
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await getButton(page, 'Sign out').click();
+  await expect(page.getByText('Some answers aren’t sent yet')).toBeVisible();
+  await capture('sign-out-unsynced');
 });
 
 scene('answer changed on another phone', async ({ page, startProject, capture }) => {
