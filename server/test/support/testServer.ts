@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { runOnce } from 'graphile-worker';
 import { sql } from 'kysely';
-import { afterAll, beforeEach, inject } from 'vitest';
+import { afterAll, beforeEach, inject, vi } from 'vitest';
 import { createDatabase, dropDatabase, replaceDatabaseName } from '../../dev/database.ts';
 import { buildApp } from '../../src/app.ts';
 import { connectDatabase, createPool } from '../../src/core/database.ts';
@@ -72,6 +72,15 @@ const taskList = createTaskList(context);
 export async function runPendingJobs() {
   await sql`update graphile_worker._private_jobs set run_at = now()`.execute(database);
   await runOnce({ pgPool: workerPool, taskList, logger: createWorkerLogger(logger), noHandleSignals: true });
+  // graphile-worker releases a finished job without waiting for that query.
+  await vi.waitUntil(async () => (await countLockedJobs()) === 0, { timeout: 30_000, interval: 5 });
+}
+
+async function countLockedJobs() {
+  const { rows } = await sql`select count(*) from graphile_worker.jobs where locked_at is not null`.execute(
+    database,
+  );
+  return rows[0].count;
 }
 
 /** Runs each scheduled task once, and then the jobs that are waiting. */
