@@ -20,7 +20,11 @@ export function encodeVideo(frames: VideoFrame[], listFile: string, outputFile: 
 }
 
 export function extractPoster(videoFile: string, outputFile: string): void {
-  runFfmpeg(['-i', videoFile, '-frames:v', '1', '-q:v', '3', outputFile]);
+  // JPEG decoders assume the BT.601 colour matrix.
+  runFfmpeg(
+    ['-i', videoFile, '-frames:v', '1', '-vf', 'scale=in_color_matrix=bt709:out_color_matrix=bt601'],
+    ['-q:v', '3', outputFile],
+  );
 }
 
 function runFfmpeg(...argumentGroups: string[][]): void {

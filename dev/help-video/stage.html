@@ -94,12 +94,12 @@
       text-align: left;
     }
     .title .violet {
-      left: -140px;
-      top: 610px;
+      left: -310px;
+      top: 590px;
     }
     .title .mint {
-      right: -170px;
-      top: 540px;
+      right: -320px;
+      top: 500px;
     }
   </style>
   <div class="bubble violet"></div>
