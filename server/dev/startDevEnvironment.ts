@@ -37,7 +37,7 @@ export async function startDevEnvironment(options: DevEnvironmentOptions): Promi
   const apiUrl = `http://${publicHost}:${apiPort}`;
 
   const mailbox = await startMailbox(mailboxPort);
-  const paymentService = await startPaymentService({
+  const paymentStandIn = await startPaymentService({
     apiKey: DEV_PAYMENT_SERVICE_KEY,
     webhook: { url: `${apiUrl}/webhooks/payments`, secret: DEV_WEBHOOK_SECRET },
     host,
@@ -51,7 +51,7 @@ export async function startDevEnvironment(options: DevEnvironmentOptions): Promi
     PORT: String(apiPort),
     PUBLIC_URL: apiUrl,
     SMTP_URL: mailbox.smtpUrl,
-    PAYMENT_SERVICE_URL: paymentService.url,
+    PAYMENT_SERVICE_URL: paymentStandIn.url,
     CORS_ORIGINS: options.corsOrigins,
     // Lets a test give each of its users an IP address.
     TRUST_PROXY: temporary ? LOOPBACK_HOST : undefined,
@@ -61,7 +61,7 @@ export async function startDevEnvironment(options: DevEnvironmentOptions): Promi
   await prepareDatabase(databaseUrl, createLogger(settings.LOG_LEVEL), async (database) => {
     if (options.skipSeed) return;
     console.info(`Seeding ${getDatabaseName(databaseUrl)}...`);
-    await seedMarketplace(database, paymentService, apiUrl);
+    await seedMarketplace(database, paymentStandIn, apiUrl);
   });
   const server = await startServer(settings, { generateSignInCode: generateDevSignInCode });
 
@@ -69,13 +69,13 @@ export async function startDevEnvironment(options: DevEnvironmentOptions): Promi
     info: {
       apiUrl,
       mailboxUrl: mailbox.pageUrl,
-      paymentServiceUrl: paymentService.url,
+      paymentServiceUrl: paymentStandIn.url,
       testLogins: TEST_LOGINS,
       testLoginCode: TEST_LOGIN_CODE,
     },
     async close() {
       await server.close();
-      await Promise.all([mailbox.close(), paymentService.close()]);
+      await Promise.all([mailbox.close(), paymentStandIn.close()]);
     },
   };
 }

@@ -24,7 +24,7 @@ const NOTIFICATIONS_READ_DAYS_AGO = 2;
 /** Replays two months of a marketplace through the real services. */
 export async function seedMarketplace(
   database: Database,
-  paymentService: PaymentService,
+  paymentStandIn: PaymentService,
   publicUrl: string,
 ): Promise<void> {
   const context: SeedContext = {
@@ -32,13 +32,13 @@ export async function seedMarketplace(
     publicUrl,
     clock: new Timeline(),
     random: new Random(RANDOM_SEED),
-    paymentGateway: new HttpPaymentGateway({ baseUrl: paymentService.url, apiKey: DEV_PAYMENT_SERVICE_KEY }),
-    paymentFaults: paymentService.faults,
+    paymentGateway: new HttpPaymentGateway({ baseUrl: paymentStandIn.url, apiKey: DEV_PAYMENT_SERVICE_KEY }),
+    paymentFaults: paymentStandIn.faults,
     usersByEmail: new Map(),
     generatedParticipants: [],
   };
   // Records of an earlier database with the same name belong to users who no longer exist.
-  paymentService.ledger.deleteRecords();
+  paymentStandIn.ledger.deleteRecords();
 
   context.clock.addStep(SIGN_UP_DAYS_AGO, async () => {
     for (const user of [MAYA_OKAFOR, ...SEED_PROVIDERS]) {
