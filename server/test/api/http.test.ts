@@ -70,7 +70,20 @@ test('tells the phone not to store a response', async () => {
   expect((await sendRequest(await createUser(), 'GET /me')).headers['cache-control']).toBe('no-store');
 });
 
+test('sets the security headers, also on a refusal', async () => {
+  expect((await sendRequest(null, 'GET /me')).headers).toMatchObject({
+    'content-security-policy': expect.stringContaining("default-src 'self'"),
+    'cross-origin-resource-policy': 'same-origin',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 describe('the Help video', () => {
+  test('may be embedded by another origin', async () => {
+    const response = await app.inject({ method: 'HEAD', url: '/help/video.mp4' });
+    expect(response.headers['cross-origin-resource-policy']).toBe('cross-origin');
+  });
+
   test('is served in ranges', async () => {
     const response = await app.inject({ url: '/help/video.mp4', headers: { range: 'bytes=0-99' } });
     expect([response.statusCode, response.rawPayload.length]).toEqual([206, 100]);

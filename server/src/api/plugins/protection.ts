@@ -1,7 +1,7 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import underPressure from '@fastify/under-pressure';
+import helmet from 'helmet';
 import type { Settings } from '../../core/settings.ts';
 import type { Api } from '../types.ts';
 import { isPublicRoute } from './authentication.ts';
@@ -12,7 +12,13 @@ type ProtectionSettings = Pick<
 >;
 
 export async function registerProtection(api: Api, settings: ProtectionSettings): Promise<void> {
-  await api.register(helmet);
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet();
+  api.addHook('onRequest', (request, reply, done) => {
+    setSecurityHeaders(request.raw, reply.raw, (error) => {
+      done(error as Error | undefined);
+    });
+  });
   // iOS would otherwise keep responses on disk, where they outlive sign-out. Static files set their own value.
   api.addHook('onRequest', (_request, reply, done) => {
     reply.header('cache-control', 'no-store');

@@ -18,9 +18,9 @@ export function registerHelpRoutes(api: Api, supportEmail: string): void {
   api.get(
     '/help/video.mp4',
     {
-      helmet: { crossOriginResourcePolicy: { policy: 'cross-origin' } },
       schema: { operationId: 'getHelpVideo', security: [], response: describeFileResponse('video/mp4') },
     },
-    (_request, reply) => reply.sendFile('help-video.mp4'),
+    (_request, reply) =>
+      reply.header('cross-origin-resource-policy', 'cross-origin').sendFile('help-video.mp4'),
   );
 }
