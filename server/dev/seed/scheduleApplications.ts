@@ -8,6 +8,7 @@ import { approveApplication } from '../../src/services/approval.ts';
 import { saveDraftAnswers } from '../../src/services/draftAnswers.ts';
 import { updateProfile } from '../../src/services/profile.ts';
 import { rejectApplication } from '../../src/services/rejection.ts';
+import { createSlotQueue } from '../../src/services/slotQueue.ts';
 import { submitApplication } from '../../src/services/submit.ts';
 import { withdrawApplication } from '../../src/services/withdraw.ts';
 import { planApplications } from './planApplications.ts';
@@ -37,12 +38,13 @@ async function applyAsFirstEligible(
   candidates: User[],
   plan: SeedApplication,
 ): Promise<Application> {
+  const applyContext = { ...context, slotQueue: createSlotQueue(context) };
   for (let candidate = candidates.pop(); candidate; candidate = candidates.pop()) {
     const participant = plan.isProfileChanged
       ? await updateProfile(context, candidate.id, { birthYear: Number(candidate.birthYear) + 1 })
       : candidate;
     try {
-      return await applyToProject(context, { participant, projectId, consentAccepted: true });
+      return await applyToProject(applyContext, { participant, projectId, consentAccepted: true });
     } catch (error) {
       if (!(error instanceof RefusalError && error.code === 'NOT_ELIGIBLE')) throw error;
     }

@@ -4,19 +4,26 @@ import type { Database } from '../core/database.ts';
 import type { Condition, ConditionStatus, ProfileAttributes } from '../domain/model.ts';
 import { calculateAge } from '../domain/profile.ts';
 
-/** The status of the `eligibility_conditions` row in scope, with age taken in the year of `at`. */
-export function buildConditionStatus(profile: ProfileAttributes, at: Date): RawBuilder<ConditionStatus> {
+/** SQL for a profile's age, country, gender and languages, separated by commas. */
+type ProfileArguments = RawBuilder<unknown>;
+
+/** Takes the age in the year of `at`. */
+export function buildProfileArguments(profile: ProfileAttributes, at: Date): ProfileArguments {
+  return sql`${calculateAge(profile.birthYear, at)}, ${profile.country}, ${profile.gender}, ${profile.languages}`;
+}
+
+/** The status of the `eligibility_conditions` row in scope. */
+export function buildConditionStatus(profile: ProfileArguments): RawBuilder<ConditionStatus> {
   return sql`evaluate_eligibility_condition(
-    eligibility_conditions.field, eligibility_conditions.operator, eligibility_conditions.value,
-    ${calculateAge(profile.birthYear, at)}, ${profile.country}, ${profile.gender}, ${profile.languages}
+    eligibility_conditions.field, eligibility_conditions.operator, eligibility_conditions.value, ${profile}
   )`;
 }
 
 /** Whether the profile meets every condition of the `projects` row in scope. */
-export function buildIsEligible(profile: ProfileAttributes, at: Date): RawBuilder<boolean> {
+export function buildIsEligible(profile: ProfileArguments): RawBuilder<boolean> {
   return sql`not exists (
     select from eligibility_conditions
-    where eligibility_conditions.project_id = projects.id and ${buildConditionStatus(profile, at)} <> 'met'
+    where eligibility_conditions.project_id = projects.id and ${buildConditionStatus(profile)} <> 'met'
   )`;
 }
 
@@ -28,7 +35,13 @@ export function evaluateConditions(
 ): Promise<EvaluatedCondition[]> {
   return database
     .selectFrom('eligibilityConditions')
-    .select(['id', 'field', 'operator', 'value', buildConditionStatus(profile, at).as('status')])
+    .select([
+      'id',
+      'field',
+      'operator',
+      'value',
+      buildConditionStatus(buildProfileArguments(profile, at)).as('status'),
+    ])
     .where('projectId', '=', projectId)
     .orderBy('order')
     .execute();

@@ -4,7 +4,7 @@ import type { ProjectFilter, ProjectSearch } from '../api/schemas/project.ts';
 import type { Database } from '../core/database.ts';
 import { UNPREPARED } from '../core/preparedStatements.ts';
 import type { Viewer } from '../domain/model.ts';
-import { buildConditionStatus, buildIsEligible } from './eligibility.ts';
+import { buildConditionStatus, buildIsEligible, buildProfileArguments } from './eligibility.ts';
 import { createPage, cursorTimeSchema, decodeCursor, PAGE_SIZE, type Page } from './pagination.ts';
 import { resolveTextQuery } from './searchTerms.ts';
 import { buildProviderName } from './users.ts';
@@ -94,7 +94,7 @@ function buildFilter(criteria: SearchCriteria, textQuery: RawBuilder<unknown> | 
   if (minReward !== undefined) filters.push(sql`reward_cents >= ${minReward}`);
   if (category !== undefined) filters.push(sql`category = ${category}`);
   if (maxMinutes !== undefined) filters.push(sql`est_minutes <= ${maxMinutes}`);
-  if (eligibleOnly) filters.push(buildIsEligible(viewer, now));
+  if (eligibleOnly) filters.push(buildIsEligible(buildProfileArguments(viewer, now)));
   return sql`${sql.join(filters, sql` and `)}`;
 }
 
@@ -115,7 +115,8 @@ function buildSummaryJson({ viewer, now }: SearchCriteria): RawBuilder<string> {
       cross join (
         select bool_and(status = 'missing') as is_all_missing
         from (
-          select ${buildConditionStatus(viewer, now)} from eligibility_conditions where project_id = projects.id
+          select ${buildConditionStatus(buildProfileArguments(viewer, now))}
+          from eligibility_conditions where project_id = projects.id
         ) as conditions (status)
         where status <> 'met'
       ) as failed_conditions

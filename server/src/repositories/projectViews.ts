@@ -1,6 +1,9 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Application } from '../api/schemas/application.ts';
 import type { ProjectDetail, ProviderRecord } from '../api/schemas/project.ts';
 import type { Database } from '../core/database.ts';
+import { buildTaskQuery } from './tasks.ts';
 import { buildProviderName } from './users.ts';
 
 const RECORD_REVIEW_COUNT = { min: 10, max: 200 };
@@ -10,7 +13,14 @@ export type ProjectView = Omit<
   'eligible' | 'needsProfile' | 'isOwn' | 'conditions' | 'providerRecord' | 'shareUrl'
 >;
 
-/** Drafts are visible to their provider only; a project that was taken down also to its applicants. */
+export type ApplyTarget = Application['project'] &
+  Pick<ProjectView, 'providerId' | 'state' | 'closeReason' | 'applicationId'> & {
+    isFull: boolean;
+    hasConsentText: boolean;
+    /** Empty unless the project is published. */
+    tasks: Application['tasks'];
+  };
+
 export function findProjectView(
   database: Database,
   projectId: string,
@@ -51,14 +61,39 @@ export function findProjectView(
       buildProviderName().as('providerName'),
     ])
     .where('projects.id', '=', projectId)
-    .where((builder) =>
-      builder.or([
-        builder('projects.providerId', '=', viewerId),
-        builder('applications.id', 'is not', null),
-        builder('projects.state', '<>', 'draft').and('closeReason', 'is distinct from', 'takedown'),
-      ]),
-    )
+    .where(buildIsVisible(viewerId))
     .executeTakeFirst();
+}
+
+/** Reads what Apply needs to refuse or to reply. Plain SQL, because the query builder would double its cost. */
+export async function findApplyTarget(
+  database: Database,
+  projectId: string,
+  participantId: string,
+): Promise<ApplyTarget | undefined> {
+  const { rows } = await sql<ApplyTarget>`
+    select projects.id, title, category, reward_cents, est_minutes, task_count, deadline, closes_at,
+      projects.provider_id, ${buildProviderName()} as provider_name, projects.state, close_reason,
+      slots_filled = slots as is_full, consent_text is not null as has_consent_text,
+      applications.id as application_id,
+      case projects.state when 'published' then ${jsonArrayFrom(buildTaskQuery(projectId))} else '[]' end as tasks
+    from projects
+    join users on users.id = projects.provider_id
+    left join applications on project_id = projects.id and participant_id = ${participantId}
+    where projects.id = ${projectId} and ${buildIsVisible(participantId)}
+  `.execute(database);
+  return rows[0];
+}
+
+/**
+ * Drafts are visible to their provider only; a project that was taken down also to its applicants.
+ * Needs the `projects` row and the viewer's `applications` row in scope.
+ */
+function buildIsVisible(viewerId: string): RawBuilder<boolean> {
+  return sql`(
+    projects.provider_id = ${viewerId} or applications.id is not null
+    or (projects.state <> 'draft' and close_reason is distinct from 'takedown')
+  )`;
 }
 
 export async function findProviderRecord(

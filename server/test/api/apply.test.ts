@@ -7,6 +7,7 @@ import {
   createParticipant,
   createPublishedProject,
   createSubmission,
+  getApplication,
   getOwnedProject,
   rejectSubmission,
 } from '../support/fixtures.ts';
@@ -32,6 +33,17 @@ describe('Apply', () => {
       tasks: project.tasks,
       answers: [],
     });
+  });
+
+  test('replies with the application as it is stored', async () => {
+    const project = await createPublishedProject({
+      tasks: [
+        { type: 'number', prompt: 'Hours of sleep?', required: true, min: 0.5, max: 1e9 },
+        { type: 'singleChoice', prompt: 'Naps?', options: ['"Yes", often', 'Never'], required: false },
+      ],
+    });
+    const { participant, ...reply } = await createApplication(project);
+    expect(reply).toEqual(await getApplication({ ...reply, participant }));
   });
 
   test('lists the status of every condition when it refuses', async () => {

@@ -1,12 +1,15 @@
 import { applyToProject } from '../../services/apply.ts';
 import type { LinkContext } from '../../services/context.ts';
 import { getProjectDetail } from '../../services/projectDetail.ts';
+import { createSlotQueue } from '../../services/slotQueue.ts';
 import { applicationSchema, applyRequestSchema } from '../schemas/application.ts';
 import { idParamsSchema } from '../schemas/common.ts';
 import { projectDetailSchema } from '../schemas/project.ts';
 import type { Api } from '../types.ts';
 
 export function registerProjectRoutes(api: Api, context: LinkContext): void {
+  const applyContext = { ...context, slotQueue: createSlotQueue(context) };
+
   api.get(
     '/projects/:id',
     { schema: { operationId: 'getProject', params: idParamsSchema, response: { 200: projectDetailSchema } } },
@@ -24,7 +27,7 @@ export function registerProjectRoutes(api: Api, context: LinkContext): void {
       },
     },
     (request) =>
-      applyToProject(context, {
+      applyToProject(applyContext, {
         participant: request.viewer,
         projectId: request.params.id,
         consentAccepted: request.body?.consentAccepted ?? false,
