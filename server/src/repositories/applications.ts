@@ -2,7 +2,7 @@ import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Database, DatabaseTransaction } from '../core/database.ts';
 import type { Applications } from '../core/databaseTypes.generated.ts';
 import type { ApplicationKey, ApplicationState, SubmissionKey } from '../domain/model.ts';
-import { requireFound } from '../domain/refusal.ts';
+import { RefusalError, requireFound } from '../domain/refusal.ts';
 import { lockProject, type ProjectRow } from './projects.ts';
 
 export type ApplicationRow = Selectable<Applications>;
@@ -36,6 +36,17 @@ export async function lockProjectAndApplication(
   const project = requireFound(await lockProject(transaction, projectId));
   const application = await query.selectAll().forNoKeyUpdate().executeTakeFirstOrThrow();
   return { project, application };
+}
+
+/** Refuses with NOT_FOUND before Submit, because a provider must not learn of unsubmitted work. */
+export async function lockProjectAndSubmission(
+  transaction: DatabaseTransaction,
+  key: SubmissionKey,
+): Promise<{ project: ProjectRow; application: ApplicationRow & { submittedAt: Date } }> {
+  const { project, application } = await lockProjectAndApplication(transaction, key);
+  const { submittedAt } = application;
+  if (submittedAt === null) throw new RefusalError('NOT_FOUND');
+  return { project, application: { ...application, submittedAt } };
 }
 
 /** Enough for writing draft answers, which change nothing on the project. */

@@ -6,7 +6,7 @@ import type { OwnedProjectKey, SubmissionKey } from '../domain/model.ts';
 import { RefusalError, requireFound } from '../domain/refusal.ts';
 import { REVIEW_PERIOD_MS } from '../domain/review.ts';
 import {
-  lockProjectAndApplication,
+  lockProjectAndSubmission,
   transitionApplications,
   type ApplicationFilter,
 } from '../repositories/applications.ts';
@@ -31,8 +31,7 @@ export async function approveApplication(
   key: SubmissionKey,
 ): Promise<SubmissionSummary> {
   await context.database.transaction().execute(async (transaction) => {
-    const { project, application } = await lockProjectAndApplication(transaction, key);
-    if (application.submittedAt === null) throw new RefusalError('NOT_FOUND');
+    const { project, application } = await lockProjectAndSubmission(transaction, key);
     if (application.state === 'approved') return;
     assertTransition(application.state, 'approved');
     await approveInLockedProject(transaction, project, {
