@@ -4,7 +4,7 @@ import type { TaskRules, TaskType } from './model.ts';
 import { RefusalError } from './refusal.ts';
 import { formatCount } from './text.ts';
 
-export function isChoiceTask(type: TaskType): boolean {
+function isChoiceTask(type: TaskType): boolean {
   return type === 'singleChoice' || type === 'multiChoice';
 }
 

@@ -13,7 +13,7 @@ const conditionShape = {
     .describe('One age, or ISO 3166-1 alpha-2 countries, ISO 639-1 languages or genders.'),
 };
 
-export const conditionSchema = z.object(conditionShape).meta({ id: 'Condition' });
+const conditionSchema = z.object(conditionShape).meta({ id: 'Condition' });
 export const conditionListSchema = z.array(conditionSchema).max(LIMITS.conditionCount);
 
 export const evaluatedConditionSchema = z

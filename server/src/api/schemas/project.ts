@@ -13,7 +13,7 @@ import { centsSchema, countSchema, createPageSchema, pageQuerySchema, textSchema
 import { evaluatedConditionSchema } from './eligibility.ts';
 
 export const categorySchema = z.enum(CATEGORIES).meta({ id: 'Category' });
-export const projectStateSchema = z.enum(PROJECT_STATES).meta({ id: 'ProjectState' });
+const projectStateSchema = z.enum(PROJECT_STATES).meta({ id: 'ProjectState' });
 export const applicationStateSchema = z.enum(APPLICATION_STATES).meta({ id: 'ApplicationState' });
 
 export const projectBasicsShape = {
