@@ -23,6 +23,9 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
     connectionTimeoutMillis: 10_000,
     // A new connection must prepare every statement again.
     idleTimeoutMillis: 300_000,
+    // A connection that the network dropped silently would hold up every applicant queued behind its statement.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 30_000,
     // Compiling a query takes hundreds of milliseconds, far longer than any of ours runs.
     options: '-c jit=off',
   });
