@@ -44,11 +44,13 @@ export function ListItem({
   disabled = false,
   'aria-label': ariaLabel,
 }: ListItemProps): ReactElement {
+  // A lone title labels its value, so the value wraps first and no word of the title breaks.
+  const isLabel = value !== undefined && subtitle === undefined;
   const content = (
     <>
       {icon && <Icon icon={icon} size={22} tone={iconTone} />}
       {leading}
-      <View style={styles.titles}>
+      <View style={isLabel ? styles.label : styles.titles}>
         <AppText variant="bodyStrong" tone={disabled ? 'muted' : titleTone} numberOfLines={titleLines}>
           {title}
         </AppText>
@@ -59,7 +61,12 @@ export function ListItem({
         )}
       </View>
       {value !== undefined && (
-        <AppText variant="note" tone={valueTone} numberOfLines={2} style={styles.value}>
+        <AppText
+          variant="note"
+          tone={valueTone}
+          numberOfLines={2}
+          style={isLabel ? styles.labelledValue : styles.value}
+        >
           {value}
         </AppText>
       )}
@@ -85,5 +92,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   titles: { flex: 1 },
+  label: { maxWidth: '60%' },
+  labelledValue: { flex: 1, textAlign: 'right' },
   value: { maxWidth: '45%', textAlign: 'right' },
 });
