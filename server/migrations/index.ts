@@ -5,6 +5,7 @@ import * as applications from './0003_applications.ts';
 import * as payments from './0004_payments.ts';
 import * as notifications from './0005_notifications.ts';
 import * as search from './0006_search.ts';
+import * as projectSummaries from './0007_project_summaries.ts';
 
 /** Applied in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
@@ -14,4 +15,5 @@ export const migrations: Record<string, Migration> = {
   '0004_payments': payments,
   '0005_notifications': notifications,
   '0006_search': search,
+  '0007_project_summaries': projectSummaries,
 };

@@ -13,7 +13,7 @@ export function buildProfileArguments(profile: ProfileAttributes, at: Date): Pro
 }
 
 /** The status of the `eligibility_conditions` row in scope. */
-export function buildConditionStatus(profile: ProfileArguments): RawBuilder<ConditionStatus> {
+function buildConditionStatus(profile: ProfileArguments): RawBuilder<ConditionStatus> {
   return sql`evaluate_eligibility_condition(
     eligibility_conditions.field, eligibility_conditions.operator, eligibility_conditions.value, ${profile}
   )`;

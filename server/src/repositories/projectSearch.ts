@@ -4,10 +4,9 @@ import type { ProjectFilter, ProjectSearch } from '../api/schemas/project.ts';
 import type { Database } from '../core/database.ts';
 import { UNPREPARED } from '../core/preparedStatements.ts';
 import type { Viewer } from '../domain/model.ts';
-import { buildConditionStatus, buildIsEligible, buildProfileArguments } from './eligibility.ts';
+import { buildIsEligible, buildProfileArguments } from './eligibility.ts';
 import { createPage, cursorTimeSchema, decodeCursor, PAGE_SIZE, type Page } from './pagination.ts';
 import { resolveTextQuery } from './searchTerms.ts';
-import { buildProviderName } from './users.ts';
 
 export interface SearchCriteria extends Omit<ProjectFilter, 'q'> {
   viewer: Viewer;
@@ -47,20 +46,12 @@ export async function findProjectPage(
     filter = sql`${filter} and (${sortKey}, id) ${sql.raw(direction === 'asc' ? '>' : '<')} (${key}, ${id})`;
   }
 
-  // Only this small statement is planned on every request. The large one below keeps its plan.
-  if (hasSelectiveFilter(criteria)) {
-    const { rows: matches } = await sql<{ id: string }>`${UNPREPARED}
-      select id from projects where ${filter} order by ${order} limit ${ROW_LIMIT}
-    `.execute(database);
-    if (matches.length === 0) return { items: [], nextCursor: null };
-    // As in buildFilter, the subquery hides the value.
-    filter = sql`id = any((select ${matches.map(({ id }) => id)}::uuid[])::uuid[])`;
-  }
-
+  const summaries = buildSummaries(
+    criteria,
+    sql`from projects where ${filter} order by ${order} limit ${ROW_LIMIT}`,
+  );
   const { rows } = await sql<ProjectSearchRow>`
-    select id, ${sortKey} as sort_key, (${buildSummaryJson(criteria)}) as summary_json
-    from (select * from projects where ${filter} order by ${order} limit ${ROW_LIMIT}) as projects
-    order by ${order}
+    select id, ${sortKey} as sort_key, summary_json from (${summaries}) as summaries order by ${order}
   `.execute(database);
   return createPage(rows, (row) => [sort, row.sortKey, row.id]);
 }
@@ -98,29 +89,15 @@ function buildFilter(criteria: SearchCriteria, textQuery: RawBuilder<unknown> | 
   return sql`${sql.join(filters, sql` and `)}`;
 }
 
-/** Describes the `projects` row in scope to the viewer. */
-function buildSummaryJson({ viewer, now }: SearchCriteria): RawBuilder<string> {
+/** Selects the id, sort keys and summary of each project in `matches`, which is a query without its select list. */
+function buildSummaries(criteria: SearchCriteria, matches: RawBuilder<unknown>): RawBuilder<unknown> {
+  const viewer = sql`${criteria.viewer.id}, ${buildProfileArguments(criteria.viewer, criteria.now)}`;
+  // This form is planned on every request, so it leaves the summaries to a function that keeps its plan.
+  if (hasSelectiveFilter(criteria))
+    return sql`${UNPREPARED} select * from summarize_projects_by_id(array(select id ${matches}), ${viewer})`;
+
   return sql`
-    select row_to_json(summary)::text from (
-      select projects.id, title, category, reward_cents as "rewardCents", est_minutes as "estMinutes",
-        task_count as "taskCount", deadline,
-        to_char(closes_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "closesAt",
-        projects.provider_id as "providerId", ${buildProviderName()} as "providerName",
-        hourly_rate_cents as "hourlyRateCents", slots, slots_filled as "slotsFilled",
-        is_all_missing is null as eligible, is_all_missing is true as "needsProfile",
-        projects.provider_id = ${viewer.id} as "isOwn",
-        applications.id as "applicationId", applications.state as "applicationState"
-      from users
-      left join applications on project_id = projects.id and participant_id = ${viewer.id}
-      cross join (
-        select bool_and(status = 'missing') as is_all_missing
-        from (
-          select ${buildConditionStatus(buildProfileArguments(viewer, now))}
-          from eligibility_conditions where project_id = projects.id
-        ) as conditions (status)
-        where status <> 'met'
-      ) as failed_conditions
-      where users.id = projects.provider_id
-    ) as summary
+    select *, (select * from summarize_project(projects, ${viewer})) as summary_json
+    from (select * ${matches}) as projects
   `;
 }

@@ -7,7 +7,7 @@ export type UserRow = Selectable<Users>;
 
 /** Reads the `users` row in scope. A deleted account has no name. */
 export function buildProviderName(): RawBuilder<string> {
-  return sql`coalesce(nullif(users.display_name, ''), 'Unnamed provider')`;
+  return sql`format_provider_name(users.display_name)`;
 }
 
 export function getUserRow(database: Database, userId: string): Promise<UserRow> {

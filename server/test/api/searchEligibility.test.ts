@@ -57,11 +57,13 @@ async function assertVerdictsMatchOracle(projectId, conditions, profile) {
   const viewer = await createParticipant(profile);
 
   const page = await searchProjects({}, viewer);
+  const textPage = await searchProjects({ q: 'sleep' }, viewer);
   const eligiblePage = await searchProjects({ eligibleOnly: true }, viewer);
   const detail = await callApi(viewer, `GET /projects/${projectId}`);
   const { body } = await sendRequest(viewer, `POST /projects/${projectId}/apply`, {});
 
   expect(page.items[0]).toMatchObject({ id: projectId, eligible, needsProfile });
+  expect(textPage.items[0]).toMatchObject({ id: projectId, eligible, needsProfile });
   expect(eligiblePage.items.some(({ id }) => id === projectId)).toBe(eligible);
   expect(detail).toMatchObject({
     eligible,

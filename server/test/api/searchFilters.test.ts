@@ -107,6 +107,15 @@ test('writes exactly the fields of the documented summary', async () => {
   expect(Object.keys(items[0]).sort()).toEqual(Object.keys(projectSummarySchema.shape).sort());
 });
 
+test('writes the same summary with a search text as without', async () => {
+  const project = await createPublishedProject({
+    conditions: [{ field: 'country', operator: 'in', value: ['US'] }],
+  });
+  const { participant } = await createApplication(project);
+
+  expect(await searchProjects({ q: 'sleep' }, participant)).toEqual(await searchProjects({}, participant));
+});
+
 test('keeps quotes and backslashes in a title', async () => {
   await publishProjects('The "best" C:\\ drive');
 
