@@ -26,20 +26,21 @@ const CODE_DIGITS = '23456789';
 export async function applyToProject(context: ApplyContext, input: ApplyInput): Promise<Application> {
   const request = { ...input, participantCode: generateParticipantCode(), now: context.clock.getNow() };
   const project = await requireAvailableProject(context.database, request);
+  const participantId = input.participant.id;
+  if (project.applicationId !== null)
+    return getApplication(context, { participantId, applicationId: project.applicationId });
 
-  if (project.applicationId === null) {
-    try {
-      const newApplicationId = await context.slotQueue.enqueueItem(project.id, request);
-      if (newApplicationId !== null) return presentNewApplication(newApplicationId, request, project);
-    } catch (error) {
-      // A concurrent request took the same application, code or in-progress index. The next attempt sees it.
-      if (isUniqueViolation(error)) return applyToProject(context, input);
-      throw error;
-    }
+  try {
+    const newApplicationId = await context.slotQueue.enqueueItem(project.id, request);
+    if (newApplicationId !== null) return presentNewApplication(newApplicationId, request, project);
+  } catch (error) {
+    // A concurrent request took the same application, code or in-progress index. The next attempt sees it.
+    if (isUniqueViolation(error)) return applyToProject(context, input);
+    throw error;
   }
 
-  const applicationId = project.applicationId ?? (await getApplicationIdOrRefuse(context.database, request));
-  return getApplication(context, { participantId: input.participant.id, applicationId });
+  const applicationId = await getApplicationIdOrRefuse(context.database, request);
+  return getApplication(context, { participantId, applicationId });
 }
 
 /** Refuses unless the project has a slot open to the participant or holds their application already. */
@@ -64,9 +65,9 @@ async function getApplicationIdOrRefuse(database: Database, request: ApplyReques
 
   await requireEligibility(database, projectId, participant, now);
   const { inProgress } = await countApplicationsByState(database, participant.id);
-  // The limit comes first, so that nobody reads a consent text only to be refused.
   if (inProgress < LIMITS.inProgressApplicationCount && project.hasConsentText && !consentAccepted)
     throw new RefusalError('CONSENT_REQUIRED');
+  // The limit is the only rule left, even if inProgress has dropped since the reservation.
   throw new RefusalError('TOO_MANY_IN_PROGRESS');
 }
 
